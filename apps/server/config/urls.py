@@ -1,0 +1,9 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("portfolio_brief.core.urls")),
+]
+
+handler400 = "portfolio_brief.core.errors.render_bad_request"
+handler404 = "portfolio_brief.core.errors.render_not_found"
+handler500 = "portfolio_brief.core.errors.render_server_error"

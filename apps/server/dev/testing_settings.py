@@ -1,0 +1,11 @@
+"""The dev settings without any external service that `.env` names, for pytest and Playwright."""
+
+import os
+
+EXTERNAL_SERVICE_VARIABLES = [
+    "AUDIO_BUCKET",
+    "EMAIL_URL",
+]
+os.environ.update(dict.fromkeys(EXTERNAL_SERVICE_VARIABLES, ""))
+
+from dev.settings import *  # noqa: E402, F403

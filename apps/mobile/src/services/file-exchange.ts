@@ -1,0 +1,13 @@
+export interface PickedFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  readBase64(): Promise<string>;
+}
+
+/** The system's file picker and share sheet. */
+export interface FileExchange {
+  /** Resolves to null when the user cancels. */
+  pickCsv(): Promise<PickedFile | null>;
+  shareCsv(fileName: string, text: string): Promise<void>;
+}

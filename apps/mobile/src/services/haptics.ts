@@ -1,0 +1,4 @@
+export interface Haptics {
+  notifySuccess(): void;
+  notifySelection(): void;
+}

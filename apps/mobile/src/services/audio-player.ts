@@ -9,14 +9,14 @@ export interface AudioTrack {
 }
 
 export interface PlaybackStatus {
-  state: 'loading' | 'playing' | 'paused' | 'ended' | 'failed';
+  state: 'playing' | 'paused' | 'ended' | 'failed';
   positionSeconds: number;
 }
 
 /** The single audio output of the app, with background playback and lock-screen controls. */
 export interface AudioPlayer {
-  /** Replaces the current track and leaves it paused at `startSeconds`. */
-  load(track: AudioTrack, startSeconds: number): Promise<void>;
+  /** Replaces the current track, and resolves when it is paused at its start and ready to play. */
+  load(track: AudioTrack): Promise<void>;
   play(): void;
   pause(): void;
   seekTo(positionSeconds: number): Promise<void>;

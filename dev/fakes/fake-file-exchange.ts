@@ -1,0 +1,21 @@
+import type { FileExchange, PickedFile } from '~/services';
+
+export class FakeFileExchange implements FileExchange {
+  /** The file that the user picks next, or null when they cancel. */
+  nextFile: { name: string; text: string } | null = null;
+  readonly sharedFiles: { fileName: string; text: string }[] = [];
+
+  async pickCsv(): Promise<PickedFile | null> {
+    if (this.nextFile === null) return null;
+    const bytes = Buffer.from(this.nextFile.text);
+    return {
+      name: this.nextFile.name,
+      size: bytes.length,
+      readBase64: async () => bytes.toString('base64'),
+    };
+  }
+
+  async shareCsv(fileName: string, text: string): Promise<void> {
+    this.sharedFiles.push({ fileName, text });
+  }
+}

@@ -35,7 +35,7 @@ class ReadinessView(PublicView):
 
     @extend_schema(operation_id="getReadiness")
     def get(self, request: Request) -> Response:
-        """`ok`; `degraded` without Redis, when reads and saves still work; 503 without PostgreSQL."""
+        """`ok`, or `degraded` without Redis, when reads and saves still work."""
         try:
             check_database()
             check_redis()

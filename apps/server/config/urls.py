@@ -2,6 +2,7 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("portfolio_brief.core.urls")),
+    path("", include("portfolio_brief.accounts.urls")),
 ]
 
 handler400 = "portfolio_brief.core.errors.render_bad_request"

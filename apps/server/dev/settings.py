@@ -5,6 +5,8 @@ from pathlib import Path
 
 import environ
 
+from dev.brokerage.client_settings import build_fake_brokerage_settings
+
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 environ.Env.read_env(SERVER_DIRECTORY.parents[1] / ".env")
 
@@ -18,7 +20,7 @@ ENVIRONMENT_DEFAULTS = {
     "DATABASE_URL": "postgres://localhost:5432/portfolio_brief",
     "REDIS_URL": "redis://localhost:6379/0",
     "AUDIO_DIRECTORY": str(SERVER_DIRECTORY / "var" / "audio"),
-    "EMAIL_BACKEND": "django.core.mail.backends.console.EmailBackend",
+    "EMAIL_BACKEND": "dev.accounts.mail.RecordingConsoleBackend",
     "DEFAULT_FROM_EMAIL": "Portfolio Brief <sign-in@example.com>",
     "BROKERAGE_TOKEN_KEYS": "ZGV2ZWxvcG1lbnQtb25seS1mZXJuZXQta2V5LTAwMDA=",
     "LOG_LEVEL": "WARNING",
@@ -41,3 +43,5 @@ SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 SIGN_IN_REDIRECT_URIS = [*base.SIGN_IN_REDIRECT_URIS, f"{PREVIEW_ORIGIN}/auth"]
 
 # Stand-ins for the services that have no address in the environment.
+if not base.BROKERAGE_API_URL:
+    vars().update(build_fake_brokerage_settings(f"http://127.0.0.1:{FAKE_BROKERAGE_PORT}"))

@@ -4,6 +4,7 @@ import os
 
 EXTERNAL_SERVICE_VARIABLES = [
     "AUDIO_BUCKET",
+    "BROKERAGE_API_URL",
     "EMAIL_URL",
 ]
 os.environ.update(dict.fromkeys(EXTERNAL_SERVICE_VARIABLES, ""))

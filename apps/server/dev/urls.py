@@ -5,5 +5,6 @@ from config.urls import handler400, handler404, handler500
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
+    path("dev/", include("dev.accounts.urls")),
     path("", include("config.urls")),
 ]

@@ -15,6 +15,7 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "portfolio_brief.core.schema.ProblemAutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["portfolio_brief.core.throttling.ScopeThrottle"],
     "DEFAULT_THROTTLE_RATES": {
+        "brokerage": "20/min",
         "import": "20/min",
         "public": "240/min",
         "search": "120/min",

@@ -1,0 +1,118 @@
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.http import Http404
+from django.utils import timezone
+
+from portfolio_brief.core.choices import Market
+from portfolio_brief.markets.calendar import Session, get_current_or_next_session
+from portfolio_brief.markets.models import Instrument
+from portfolio_brief.markets.selectors import get_splits
+from portfolio_brief.markets.snapshots import get_daily_snapshots, get_snapshot
+from portfolio_brief.portfolio.models import Holding
+from portfolio_brief.portfolio.positions import HeldPosition, Position
+from portfolio_brief.portfolio.splits import apply_pending_splits
+from portfolio_brief.portfolio.valuation import (
+    DayChangeBreakdown,
+    GroupValuation,
+    HistoryPoint,
+    PortfolioValuation,
+    PositionValuation,
+    break_down_day_change,
+    build_value_history,
+    group_by_asset_class,
+    value_portfolio,
+)
+
+HISTORY_DURATION = timedelta(days=31)
+_TRADED_MARKETS = (Market.US, Market.KOSPI, Market.KOSDAQ, Market.CRYPTO)
+# In the order of HeldPosition's fields, after `instrument`.
+_POSITION_COLUMNS = (
+    "quantity",
+    "cost_per_unit",
+    "cost_currency",
+    "id",
+    "source",
+    "connection_id",
+    "updated_at",
+    "split_adjusted_through",
+)
+
+
+@dataclass(frozen=True, slots=True)
+class PortfolioOverview:
+    valuation: PortfolioValuation
+    holdings: list[PositionValuation]
+    groups: list[GroupValuation]
+    day_change_breakdown: DayChangeBreakdown
+    sessions: list[Session]
+
+
+def get_positions(user_id: UUID) -> list[HeldPosition]:
+    return [position for _, position in _load_positions(Holding.objects.filter(user_id=user_id))]
+
+
+def get_positions_by_user(user_ids: Sequence[UUID]) -> dict[UUID, list[HeldPosition]]:
+    """Every user's positions in three queries. A user without holdings has an empty list."""
+    positions_by_user: dict[UUID, list[HeldPosition]] = {user_id: [] for user_id in user_ids}
+    for user_id, position in _load_positions(Holding.objects.filter(user_id__in=user_ids)):
+        positions_by_user[user_id].append(position)
+    return positions_by_user
+
+
+def get_holding(user_id: UUID, holding_id: UUID) -> HeldPosition:
+    """Raise Http404 if the holding does not exist or belongs to another user."""
+    for _, position in _load_positions(Holding.objects.filter(user_id=user_id, id=holding_id)):
+        return position
+    raise Http404
+
+
+def _load_positions(holdings: QuerySet[Holding]) -> list[tuple[UUID, HeldPosition]]:
+    rows = list(holdings.values_list("user_id", "instrument_id", *_POSITION_COLUMNS))
+    instrument_ids = {row[1] for row in rows}
+    instruments = Instrument.objects.in_bulk(instrument_ids)
+    splits = get_splits(instrument_ids)
+    return [
+        (
+            user_id,
+            apply_pending_splits(
+                HeldPosition(instruments[instrument_id], *values), splits.get(instrument_id, ())
+            ),
+        )
+        for user_id, instrument_id, *values in rows
+    ]
+
+
+def get_held_instrument_ids() -> Iterable[int]:
+    return Holding.objects.values_list("instrument_id", flat=True).distinct()
+
+
+def get_portfolio_valuation(user_id: UUID) -> PortfolioValuation:
+    return value_portfolio(get_positions(user_id), get_snapshot())
+
+
+def build_portfolio_overview(positions: Sequence[HeldPosition]) -> PortfolioOverview:
+    valuation = value_portfolio(positions, get_snapshot())
+    groups = group_by_asset_class(valuation)
+    now = timezone.now()
+    return PortfolioOverview(
+        valuation=valuation,
+        holdings=[row for group in groups for row in group.rows],
+        groups=groups,
+        day_change_breakdown=break_down_day_change(valuation),
+        sessions=[get_current_or_next_session(market, now) for market in _TRADED_MARKETS],
+    )
+
+
+def get_value_history(positions: Sequence[Position]) -> list[HistoryPoint]:
+    """One month of `positions` at past closes. The last point is their current value."""
+    valuation = value_portfolio(positions, get_snapshot())
+    if not valuation.trading_dates:
+        return []
+    end_date = valuation.trading_dates[-1]
+    instrument_ids = [position.instrument.id for position in positions]
+    snapshots = get_daily_snapshots(instrument_ids, end_date - HISTORY_DURATION, end_date)
+    return build_value_history(positions, {**snapshots, end_date: valuation.snapshot})

@@ -15,6 +15,8 @@ from portfolio_brief.accounts.tests.clients import create_api_client
 from portfolio_brief.accounts.tests.factories import UserFactory
 from portfolio_brief.core import events
 
+pytest_plugins = ["portfolio_brief.markets.tests.fixtures"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 hypothesis_settings.load_profile("seeded")
 

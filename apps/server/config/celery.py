@@ -14,6 +14,10 @@ PERIODIC_TASKS = {
     "portfolio_brief.core.tasks.run_due_cleanups": EVERY_MINUTE,
     "portfolio_brief.core.tasks.prune_idempotency_records": DAILY,
     "portfolio_brief.accounts.tasks.prune_sign_in_data": DAILY,
+    "portfolio_brief.markets.tasks.dispatch_price_refreshes": EVERY_MINUTE,
+    # Five minutes before each quarter hour, at which briefs are written.
+    "portfolio_brief.markets.tasks.dispatch_detail_refreshes": crontab(minute="10,25,40,55"),
+    "portfolio_brief.markets.tasks.prune_market_data": DAILY,
 }
 
 app.conf.beat_schedule = {

@@ -43,5 +43,10 @@ SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 SIGN_IN_REDIRECT_URIS = [*base.SIGN_IN_REDIRECT_URIS, f"{PREVIEW_ORIGIN}/auth"]
 
 # Stand-ins for the services that have no address in the environment.
+if not base.OPENBB_URL:
+    MARKET_DATA_GATEWAY = "dev.markets.simulator.SimulatedMarketDataGateway"
+    MARKET_DATA_US_DELAY_MINUTES = MARKET_DATA_KR_DELAY_MINUTES = 0
+if not any(base.NEWS_FEED_URLS.values()):
+    NEWS_GATEWAY = "dev.markets.news.InventedNewsGateway"
 if not base.BROKERAGE_API_URL:
     vars().update(build_fake_brokerage_settings(f"http://127.0.0.1:{FAKE_BROKERAGE_PORT}"))

@@ -7,4 +7,5 @@ __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 urlpatterns = [
     path("dev/", include("dev.accounts.urls")),
     path("", include("config.urls")),
+    path("dev/", include("dev.markets.urls")),
 ]

@@ -1,0 +1,59 @@
+"""Whether a headline is about one instrument on one market. When in doubt, it is not."""
+
+import re
+from collections.abc import Iterable
+
+from portfolio_brief.core.choices import Market
+from portfolio_brief.markets.models import Instrument
+
+CRYPTO_TERMS_PATTERN = re.compile(
+    r"\b(crypto\w*|(alt|stable|meme|bit)?coins?|tokens?|blockchain|on-?chain|staking|defi|whales?)\b"
+    r"|가상자산|가상화폐|암호화폐|코인|토큰|블록체인",
+    re.IGNORECASE,
+)
+STOCK_TERMS_PATTERN = re.compile(
+    r"\b(nyse|nasdaq|stocks?|shares|inc|corp|earnings|dividends?|quarterly|revenue)\b|주가|주식|실적",
+    re.IGNORECASE,
+)
+# Names that are also ordinary words, and so need a term of their market in the same headline.
+AMBIGUOUS_NAMES = frozenset(
+    {"Avalanche", "Dai", "Pepe", "Ripple", "Shiba Inu", "Stellar", "Sui", "Tether", "Tron", "Visa"}
+    | {"Target", "다이", "레오", "비자", "수이", "타깃"}
+)
+KOREAN_PARTICLES = "은|는|이|가|을|를|의|에|와|과|도|로|으로|만|에서|보다|까지|마저"
+MIN_BARE_SYMBOL_LENGTH = 3
+
+
+def is_headline_about(title: str, instrument: Instrument, other_names: Iterable[str]) -> bool:
+    """`other_names` contain one of the instrument's names, as "Bitcoin Cash" contains "Bitcoin"."""
+    for other_name in other_names:
+        title = title.replace(other_name, " ")
+
+    is_coin = instrument.market == Market.CRYPTO
+    has_crypto_terms = CRYPTO_TERMS_PATTERN.search(title) is not None
+    has_stock_terms = STOCK_TERMS_PATTERN.search(title) is not None
+    has_own_terms = has_crypto_terms if is_coin else has_stock_terms
+    has_other_terms = has_stock_terms if is_coin else has_crypto_terms
+
+    for name in instrument.get_all_names():
+        if _contains_word(title, name) and (has_own_terms or name not in AMBIGUOUS_NAMES):
+            return True
+    # A stock and a coin can share a symbol, so the other words must show which one is meant.
+    if has_other_terms:
+        return False
+    if not is_coin and _contains_ticker_notation(title, instrument.symbol):
+        return True
+    is_distinctive = len(instrument.symbol) >= MIN_BARE_SYMBOL_LENGTH
+    return has_own_terms and is_distinctive and _contains_word(title, instrument.symbol)
+
+
+def _contains_word(title: str, word: str) -> bool:
+    """Match `word` as spelled or in upper case, with an optional Korean particle."""
+    spellings = "|".join(map(re.escape, {word, word.upper()}))
+    pattern = rf"(?<![\w&])({spellings})({KOREAN_PARTICLES})?(?![\w&])"
+    return re.search(pattern, title) is not None
+
+
+def _contains_ticker_notation(title: str, symbol: str) -> bool:
+    """Match "(AAPL)" and "(NASDAQ: AAPL)"."""
+    return re.search(rf"\((\w+: ?)?{re.escape(symbol)}\)", title) is not None

@@ -1,8 +1,7 @@
-import { getDevEnvironment } from './environment';
+import { getDevEnvironment, PREVIEW_DIRECTORY } from './environment';
 import {
   activateServerEnvironment,
   getServerCommands,
-  PREVIEW_DIRECTORY,
   runManagementCommand,
   runUntilStopped,
 } from './processes';

@@ -3,6 +3,8 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps', 'server');
+export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps', 'mobile');
+export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 
 const ENV_FILE = path.join(ROOT_DIRECTORY, '.env');
 if (existsSync(ENV_FILE)) {

@@ -3,10 +3,8 @@ import path from 'node:path';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
-import { ROOT_DIRECTORY, SERVER_DIRECTORY, type StackEnvironment } from './environment';
+import { SERVER_DIRECTORY, type StackEnvironment } from './environment';
 import { requireExecutable, requireServerPackages } from './prerequisites';
-
-export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 
 /** Checks the server's prerequisites, and puts its Python executables on this process's PATH. */
 export function activateServerEnvironment(): void {

@@ -1,7 +1,5 @@
 /** Builds the production entry for the platform in the first argument, against `npm run dev`. */
-import path from 'node:path';
-
-import { getDevEnvironment, ROOT_DIRECTORY } from './environment';
+import { getDevEnvironment, MOBILE_DIRECTORY, ROOT_DIRECTORY } from './environment';
 import { requireExecutable } from './prerequisites';
 import { runCommand } from './processes';
 
@@ -18,8 +16,4 @@ if (platform === 'android') {
 }
 
 const bundlerPort = String(Number(environment.PREVIEW_PORT) + 1);
-runCommand(
-  'expo',
-  [`run:${platform}`, '--port', bundlerPort, ...expoOptions],
-  path.join(ROOT_DIRECTORY, 'apps', 'mobile'),
-);
+runCommand('expo', [`run:${platform}`, '--port', bundlerPort, ...expoOptions], MOBILE_DIRECTORY);

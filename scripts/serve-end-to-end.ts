@@ -1,11 +1,10 @@
 /** The stack that Playwright starts: a new database, the real server, and the exported dev entry. */
 import { rmSync } from 'node:fs';
 
-import { getEndToEndEnvironment } from './environment';
+import { getEndToEndEnvironment, PREVIEW_DIRECTORY } from './environment';
 import {
   activateServerEnvironment,
   getServerCommands,
-  PREVIEW_DIRECTORY,
   runCommand,
   runManagementCommand,
   runUntilStopped,

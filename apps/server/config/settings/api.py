@@ -15,7 +15,7 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "portfolio_brief.core.schema.ProblemAutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["portfolio_brief.core.throttling.ScopeThrottle"],
     "DEFAULT_THROTTLE_RATES": {
-        "brokerage": "20/min",
+        "brokerage_sync": "6/min",
         "import": "20/min",
         "public": "240/min",
         "search": "120/min",
@@ -36,7 +36,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AssetClass": "portfolio_brief.core.choices.AssetClass",
         "BriefType": "portfolio_brief.core.choices.BriefType",
+        "ConnectionStatus": "portfolio_brief.brokerage.models.ConnectionStatus",
         "Currency": "portfolio_brief.core.choices.Currency",
+        "FigureUnit": "portfolio_brief.generation.figures.FigureUnit",
         "Language": "portfolio_brief.core.choices.Language",
         "Market": "portfolio_brief.core.choices.Market",
     },

@@ -2,6 +2,7 @@
 
 import ssl
 from functools import cache
+from math import inf
 from time import monotonic, sleep
 from typing import Any
 
@@ -24,16 +25,19 @@ def send_request(
     url: str,
     *,
     timeout_seconds: float,
+    total_timeout_seconds: float = inf,
     max_attempts: int = 3,
     max_response_bytes: int = DEFAULT_MAX_RESPONSE_BYTES,
     **request_options: Any,
 ) -> httpx.Response:
     """Return the last response, whatever its status. `timeout_seconds` applies to each attempt.
 
+    No retry starts after `total_timeout_seconds`.
     Raises `ExternalServiceError` when there is no complete response within the limits.
     """
     retrying = tenacity.Retrying(
-        stop=tenacity.stop_after_attempt(max_attempts),
+        stop=tenacity.stop_after_attempt(max_attempts)
+        | tenacity.stop_before_delay(total_timeout_seconds),
         wait=_get_retry_delay,
         sleep=sleep,
         retry=tenacity.retry_if_exception_type(httpx.TransportError)

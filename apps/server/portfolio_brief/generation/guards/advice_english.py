@@ -1,0 +1,128 @@
+"""English advice by grammatical form. Reports of what someone else bought or sold pass."""
+
+import re
+
+from portfolio_brief.generation.guards.english_vocabulary import (
+    APPROVAL,
+    OBJECT_START,
+    READER,
+    TRADE_GERUND,
+    TRADE_NOUN,
+    TRADE_PHRASE,
+    TRADE_VERB,
+)
+from portfolio_brief.generation.guards.patterns import compile_any
+
+_ACTION = rf"(?:{TRADE_PHRASE}|{TRADE_VERB})\b"
+_ADVERBS = r"(?:(?:\w+ly|just|also|still|now|always|never|not|please|maybe|perhaps|then|first) )*"
+_RATING = r"(?:buy|sell|hold|accumulate|reduce|avoid|add|trim|overweight|underweight)"
+
+# Disclaimers and idioms that contain the words of advice. They are removed before matching.
+_HARMLESS_PATTERN = compile_any(
+    r"\b(?:whether|(?:asked|ask|asking|tell you|say|on|about) (?:if|what|when|which|how))\b"
+    r"[^,;:.]*",
+    r"\b(?:can't|cannot|can not|won't|never|doesn't|does not|unable to|not able to) "
+    r"(?:\w+ )?(?:tell|say|advise|recommend|suggest|mean)s?\b(?:(?!, but)[^;:.])*",
+    r"\b(?:not|n't|no|nothing (?:here|in \w+ \w+) is) (?:an? )?(?:\w+ )?"
+    r"(?:advice|recommendation|suggestion|signal) (?:to|that)\b[^,;:.]*",
+    r"\bbuy(?:ing)?(?:, | or | and )sell(?:ing)?(?:,? (?:or|and) \w+)?",
+    r"\bbuy now,? pay later|(?-i:\bBest Buy\b)|\bkeep (?:\w+ )?in mind|\bkeep an eye\b",
+    r"\bput (?:simply|differently|another way|it (?:another|this) way|(?:\w+ )?together)",
+    r"\bput (?:\w+ ){1,2}in(?:to)? (?:perspective|context)",
+    r"\badd (?:(?:it all|them|those|these|that) (?:up|together)|in\b|to that\b)",
+    r"\b(?:add|enter|keep|import|open) (?:an?|your|more|another|the|each) (?:\w+ )?"
+    r"(?:holdings? (?:to (?:see|get|start|receive)|by hand|manually|from|in the app)"
+    r"|first holding|cost|app|brief|review|question|holding's)\b",
+    r"\byou (?:should|will need to|need to|must|may want to|might want to) (?:\w+ly |now |also )?"
+    r"(?:see|know|note|notice|receive|expect|find|hear|be able|be aware|sign|reconnect|check"
+    r"|have received|get (?:an?|your) (?:\w+ )?(?:brief|notification|review))\b",
+)
+
+_IMPERATIVE_PATTERN = re.compile(
+    rf"{_ADVERBS}(?:(?:don't|do not|let's|be sure to|make sure (?:to|you)|remember to|try to"
+    rf"|feel free to|look to|plan to|better|best to|time to|go ahead and|be ready to) {_ADVERBS})?"
+    rf"(?:{TRADE_PHRASE}\b(?!-)"
+    rf"|{TRADE_VERB}(?: {OBJECT_START}(?![\w-])|\s*(?:[.!,]|$))"
+    rf"|(?:invest|buy|stay|add|move|switch|shift|rotate|hold|sell) (?:in|to|from|for|and|through)\b"
+    rf"|(?:buy|sell|avoid|accumulate|trim|dump|favor) (?:\w+ )?(?:stocks|shares|funds|names|etfs))",
+    re.IGNORECASE,
+)
+_SENTENCE_START_PATTERN = re.compile(r"^\W*(?:\d+[.)] )?(?:(?:and|but|so|or),? )?", re.IGNORECASE)
+# A new main clause starts here, whatever precedes it.
+_STRONG_BOUNDARY_PATTERN = re.compile(r"[;:—–]\s*| - |\b(?:so|then) ", re.IGNORECASE)
+_COMMA_PATTERN = re.compile(r", (?:but )?")
+# A comma ends an introductory phrase after these words; elsewhere it may separate a list of verbs.
+_INTRODUCTION_PATTERN = re.compile(
+    r"\W*(?:if|when|once|while|with|given|since|because|as|before|after|until|unless|to|for|at|on"
+    r"|in|now|instead|rather|whatever|should|despite|ahead|bottom line|meanwhile|\w+ly)\b"
+    r"|.*\badvice\b",
+    re.IGNORECASE,
+)
+
+_RECOMMENDATION_PATTERN = compile_any(
+    # Obligation and permission.
+    r"\byou(?: \w+ly)? (?:should|shouldn't|ought to|had better)\b|\byou'd better\b",
+    rf"\b{READER}(?:'ll|'d)? {_ADVERBS}(?:(?:may|might|will|would|could|don't|do not) {_ADVERBS})?"
+    rf"(?:should|shouldn't|ought to|must|needs? to|have to|wants? to|wish to|do well to"
+    rf"|(?:are|be) (?:well )?(?:advised|encouraged|urged) to) {_ADVERBS}"
+    rf"(?:{_ACTION}|consider|think about|look at)",
+    rf"\byou (?:could|might|can (?:safely|afford to|comfortably)) {_ADVERBS}"
+    rf"(?:consider|think about|benefit from|use (?:some|more)|(?!drop|close|open|end){_ACTION})",
+    r"\b(?:should|ought to|must|needs? to|deserves to) (?:\w+ly )?be (?:sold|bought|trimmed|held"
+    r"|reduced|cut|avoided|dumped|kept|added|rebalanced|liquidated|hedged|moved|invested|exited)\b",
+    # The writer's own recommendation.
+    rf"\b(?:I|we|analysts|experts|strategists)(?:'d| would| do)?(?: don't| do not)? {_ADVERBS}"
+    r"(?:recommend|suggest|advise|urge|encourage|favor)\b(?! (?:asking|reading|checking|that the))",
+    rf"\b(?:I|we)(?:'d| would| wouldn't) {_ADVERBS}(?:rather |be (?:inclined|tempted) to )?"
+    rf"(?:{_ACTION}|consider|be (?:an? )?(?:buyers?|sellers?|{TRADE_GERUND}))",
+    r"\b(?:my|our) (?:\w+ )?(?:advice|suggestion|recommendation|tip|top pick|pick|call|verdict)\b",
+    r"\bif (?:I|it) (?:were|was) (?:you|me|my|mine)\b|\bin your (?:shoes|place)\b",
+    rf"\b(?:recommended|advisable|suggested|advised) (?:to {_ACTION}|that you|action|move)",
+    rf"\b(?:recommends?|suggests?|advises?) (?:against )?{TRADE_GERUND}\b(?! (?:rates|pressure))",
+    # Suggestions and suggestive questions.
+    rf"(?:^\W*|[,;:—] ?|\b(?:so|and|but|please|maybe|perhaps|to|you) ){_ADVERBS}"
+    rf"(?:consider|think about|look into|look at|try) {_ADVERBS}"
+    rf"(?:{TRADE_GERUND}|(?:[\w-]+ ){{0,3}}{TRADE_NOUN})\b",
+    rf"\bwhy (?:not|don't you) {_ADVERBS}(?:{_ACTION}|consider)",
+    rf"\b(?:(?:how|what) about|have you (?:considered|thought (?:about|of))) {TRADE_GERUND}\b",
+    # A trade that is judged to be good.
+    rf"\b(?:{APPROVAL}|makes? (?:\w+ )?sense|pays?|(?:wouldn't|can't|won't) hurt|foolish|a mistake"
+    rf"|unwise|too (?:early|late|soon))(?: (?:idea|move|time|moment|point|place|level|price|day"
+    rf"|chance|opportunity|window|reason))?(?: for you)?(?: not)? to {_ADVERBS}(?:{_ACTION}|consider)",
+    rf"\b(?:it's|it is|it may be|it might be|it could be|now's|now is|this is|isn't it|is it)"
+    rf" (?:[\w']+ ){{0,3}}(?:time|moment|chance|opportunity|cue) (?:to|you) {_ACTION}",
+    rf"\b{APPROVAL} (?:move|bet|play|course|option|approach|strategy|thing|step|plan|choice)"
+    rf"(?: \w+){{0,4}} (?:is|would be) (?:\w+ly )?(?:to {_ACTION}|{TRADE_GERUND})",
+    rf"\b{TRADE_GERUND}\b[^,;]* (?:(?:is|would be|could be|might be|may be|seems|looks|remains)"
+    rf" (?:like )?(?:\w+ly )?(?:an? |the |your )?(?:{APPROVAL}|way to go|mistake|unwise|in order"
+    rf"|worth (?:it|considering|a look))\b(?! (?:off|than|performer|performing|known|at|for the))"
+    rf"|(?:makes|(?:would|could|might|may) make) (?:\w+ )?sense|would serve you)",
+    rf"\bworth (?:{TRADE_GERUND}(?! in mind)|considering|a (?:buy|place|spot|nibble))\b",
+    rf"\bbetter off (?:{TRADE_GERUND}|in|with|without)\b|\bbetter (?:use of|home for) your\b",
+    rf"\bno (?:\w+ )?(?:reason|need|rush|hurry|harm) (?:for you )?(?:to {_ACTION}|in {TRADE_GERUND})",
+    r"\byour (?:\w+ )?(?:portfolio|mix|holdings|allocation|position|cash) (?:(?:would|could|might)"
+    r" (?:benefit from|use|do with|be better)|needs?|calls? for|is (?:due|ripe) for)\b",
+    r"\b(?:deserves?|merits?|belongs?) (?:an? (?:\w+ )?(?:place|spot|share|slice|weight\w*) )?"
+    r"(?:in|of) (?:your|every|any)\b|\byou (?:can't|won't) (?:go wrong|regret)",
+    # Ratings.
+    r"(?:\b(?:is|are|remains?|stays?|looks? like|(?:I|we) rate \w+)|'s) (?:still |now |not )?an? "
+    r"(?:\w+ )?(?:buy|sell|hold|bargain|steal|keeper|no-brainer)\b"
+    r"(?!-| (?:orders?|ratings?|signals?|on))",
+    r"\b(?:buying|selling|entry) (?:opportunit|window|zone)|\bmust-(?:own|buy|have stock)",
+    rf"\b{APPROVAL} (?:entry|exit|buy|addition to your)\b|\b(?:one|stocks?|name) to (?:buy|own|avoid)",
+    rf":\s*(?:strong )?{_RATING}\W*$|\btoo cheap to (?:ignore|pass)",
+)
+
+
+def is_english_advice(sentence: str) -> bool:
+    sentence = _HARMLESS_PATTERN.sub("…omitted", sentence)
+    return bool(_RECOMMENDATION_PATTERN.search(sentence)) or any(
+        _IMPERATIVE_PATTERN.match(sentence, index) for index in _find_clause_starts(sentence)
+    )
+
+
+def _find_clause_starts(sentence: str) -> list[int]:
+    patterns = [_SENTENCE_START_PATTERN, _STRONG_BOUNDARY_PATTERN]
+    if _INTRODUCTION_PATTERN.match(sentence) or sentence.count(",") == 1:
+        patterns.append(_COMMA_PATTERN)
+    return [match.end() for pattern in patterns for match in pattern.finditer(sentence)]

@@ -4,6 +4,10 @@ urlpatterns = [
     path("", include("portfolio_brief.core.urls")),
     path("", include("portfolio_brief.markets.urls")),
     path("", include("portfolio_brief.accounts.urls")),
+    path("", include("portfolio_brief.portfolio.urls")),
+    path("", include("portfolio_brief.briefs.urls")),
+    path("", include("portfolio_brief.brokerage.urls")),
+    path("", include("portfolio_brief.reviews.urls")),
 ]
 
 handler400 = "portfolio_brief.core.errors.render_bad_request"

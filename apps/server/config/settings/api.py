@@ -35,11 +35,18 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "AssetClass": "portfolio_brief.core.choices.AssetClass",
+        "AudioStatus": "portfolio_brief.briefs.models.AudioStatus",
+        "BriefStatus": "portfolio_brief.briefs.models.BriefStatus",
         "BriefType": "portfolio_brief.core.choices.BriefType",
         "ConnectionStatus": "portfolio_brief.brokerage.models.ConnectionStatus",
         "Currency": "portfolio_brief.core.choices.Currency",
         "FigureUnit": "portfolio_brief.generation.figures.FigureUnit",
+        "HoldingSource": "portfolio_brief.portfolio.models.HoldingSource",
         "Language": "portfolio_brief.core.choices.Language",
+        "ReviewTrigger": "portfolio_brief.reviews.models.ReviewTrigger",
+        "ShareKey": "portfolio_brief.reviews.serializers.SHARE_KEYS",
         "Market": "portfolio_brief.core.choices.Market",
+        "MessageRole": "portfolio_brief.ask.models.MessageRole",
+        "SkipReason": "portfolio_brief.portfolio.imports.skipped_rows.SkipReason",
     },
 }

@@ -7,31 +7,80 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
-        ('markets', '0001_initial'),
+        ("markets", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
     operations = [
         migrations.CreateModel(
-            name='Holding',
+            name="Holding",
             fields=[
-                ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
-                ('quantity', models.DecimalField(decimal_places=8, max_digits=40)),
-                ('cost_per_unit', models.DecimalField(decimal_places=12, max_digits=40, null=True)),
-                ('cost_currency', models.CharField(choices=[('USD', 'Usd'), ('KRW', 'Krw')], max_length=3)),
-                ('source', models.CharField(choices=[('manual', 'Manual'), ('brokerage', 'Brokerage')], default='manual', max_length=9)),
-                ('connection_id', models.UUIDField(null=True)),
-                ('split_adjusted_through', models.DateField()),
-                ('updated_at', models.DateTimeField(auto_now=True)),
-                ('instrument', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='holdings', to='markets.instrument')),
-                ('user', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='holdings', to=settings.AUTH_USER_MODEL)),
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                ("quantity", models.DecimalField(decimal_places=8, max_digits=40)),
+                ("cost_per_unit", models.DecimalField(decimal_places=12, max_digits=40, null=True)),
+                (
+                    "cost_currency",
+                    models.CharField(choices=[("USD", "Usd"), ("KRW", "Krw")], max_length=3),
+                ),
+                (
+                    "source",
+                    models.CharField(
+                        choices=[("manual", "Manual"), ("brokerage", "Brokerage")],
+                        default="manual",
+                        max_length=9,
+                    ),
+                ),
+                ("connection_id", models.UUIDField(null=True)),
+                ("split_adjusted_through", models.DateField()),
+                ("updated_at", models.DateTimeField(auto_now=True)),
+                (
+                    "instrument",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="holdings",
+                        to="markets.instrument",
+                    ),
+                ),
+                (
+                    "user",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="holdings",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
             ],
             options={
-                'constraints': [models.UniqueConstraint(fields=('user', 'instrument', 'connection_id'), name='holding_unique_per_connection', nulls_distinct=False), models.CheckConstraint(condition=models.Q(('quantity__gt', 0)), name='holding_quantity_positive'), models.CheckConstraint(condition=models.Q(('cost_per_unit__gte', 0)), name='holding_cost_not_negative'), models.CheckConstraint(condition=models.Q(models.Q(('connection_id__isnull', True), ('source', 'manual')), models.Q(('connection_id__isnull', False), ('source', 'brokerage')), _connector='OR'), name='holding_source_matches_connection')],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("user", "instrument", "connection_id"),
+                        name="holding_unique_per_connection",
+                        nulls_distinct=False,
+                    ),
+                    models.CheckConstraint(
+                        condition=models.Q(("quantity__gt", 0)), name="holding_quantity_positive"
+                    ),
+                    models.CheckConstraint(
+                        condition=models.Q(("cost_per_unit__gte", 0)),
+                        name="holding_cost_not_negative",
+                    ),
+                    models.CheckConstraint(
+                        condition=models.Q(
+                            models.Q(("connection_id__isnull", True), ("source", "manual")),
+                            models.Q(("connection_id__isnull", False), ("source", "brokerage")),
+                            _connector="OR",
+                        ),
+                        name="holding_source_matches_connection",
+                    ),
+                ],
             },
         ),
     ]

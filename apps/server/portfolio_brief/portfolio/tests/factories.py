@@ -5,6 +5,7 @@ from decimal import Decimal
 import factory
 
 from portfolio_brief.accounts.tests.factories import UserFactory
+from portfolio_brief.markets.models import Instrument
 from portfolio_brief.markets.tests.factories import get_instrument
 from portfolio_brief.portfolio.models import Holding, HoldingSource
 
@@ -35,4 +36,15 @@ def add_holding(user, symbol, quantity, cost_per_unit=None, *, market="US", **fi
         quantity=Decimal(quantity),
         cost_per_unit=None if cost_per_unit is None else Decimal(cost_per_unit),
         **fields,
+    )
+
+
+def add_many_holdings(user, count):
+    """Add holdings of `count` new instruments."""
+    instruments = Instrument.objects.bulk_create(
+        Instrument(symbol=f"TEST{index}", market="CRYPTO", name=f"Coin {index}")
+        for index in range(count)
+    )
+    Holding.objects.bulk_create(
+        HoldingFactory.build(user=user, instrument=instrument) for instrument in instruments
     )

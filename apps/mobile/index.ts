@@ -1,0 +1,8 @@
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '~/create-app';
+import { createNativeServices } from '~/native';
+
+registerRootComponent(createApp(createNativeServices()));

@@ -1,0 +1,11 @@
+export { connectTransport } from './connect-transport';
+export { ConnectivityBanner } from './connectivity-banner';
+export { useConnectivity, useIsOffline } from './connectivity-store';
+export { refreshHoldingQueries } from './event-invalidation';
+export { createQueryClient } from './query-client';
+export { QueryErrorState } from './query-error-state';
+export { startQueryPersistence } from './query-persistence';
+export { useServerEvent, type ServerEvent } from './server-events';
+export { useConnectionRecovery } from './use-connection-recovery';
+export { useErrorMessage } from './use-error-message';
+export { useLiveEvents } from './use-live-events';

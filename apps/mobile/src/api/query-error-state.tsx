@@ -1,0 +1,23 @@
+import { NetworkError } from '@portfolio-brief/api-client';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState } from '~/ui';
+
+import { useErrorMessage } from './use-error-message';
+
+/** Stands in for content that failed to load and has no cached value. */
+export function QueryErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  return (
+    <EmptyState
+      icon={error instanceof NetworkError ? WifiOff : CircleAlert}
+      title={t('errors.loadTitle')}
+      message={getErrorMessage(error)}
+    >
+      <Button variant="secondary" label={t('retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  removeOldestQuery,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { getSessionToken, useSession } from '~/session';
+
+import { matchPath } from './query-client';
+
+const RETENTION_MS = 14 * 24 * 60 * 60 * 1000;
+
+const isSampleQuery = matchPath(/^\/sample$/);
+const isSearchQuery = matchPath(/^\/instruments$/);
+
+/** The library's default drops a query whose refetch failed, which is every query while offline. */
+function shouldDehydrateQuery(query: Query): boolean {
+  const { data, dataUpdatedAt } = query.state;
+  return data !== undefined && Date.now() - dataUpdatedAt < RETENTION_MS && !isSearchQuery(query);
+}
+
+function removeAccountQueries(queryClient: QueryClient): void {
+  queryClient.removeQueries({ predicate: (query) => !isSampleQuery(query) });
+  queryClient.getMutationCache().clear();
+}
+
+/**
+ * Restores the stored cache and keeps it saved. Call it after the session is restored.
+ * An account's queries are removed whenever the token changes, so the next user never sees them.
+ */
+export async function startQueryPersistence(queryClient: QueryClient): Promise<() => void> {
+  const options = {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, retry: removeOldestQuery }),
+    buster: Constants.expoConfig?.version,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery },
+  };
+  // The library discards an unreadable cache and then rethrows. The app starts without it.
+  await persistQueryClientRestore(options).catch(() => undefined);
+
+  const unsubscribeFromCache = persistQueryClientSubscribe(options);
+  const unsubscribeFromSession = useSession.subscribe((session, previousSession) => {
+    if (session.token !== previousSession.token) {
+      removeAccountQueries(queryClient);
+    }
+  });
+  if (getSessionToken() === null) {
+    removeAccountQueries(queryClient);
+  }
+  return () => {
+    unsubscribeFromCache();
+    unsubscribeFromSession();
+  };
+}

@@ -1,0 +1,6 @@
+export {
+  useAppNavigation,
+  type RootStackParamList,
+  type ScreenProps,
+  type TabParamList,
+} from './routes';

@@ -1,0 +1,60 @@
+import { useGetPortfolio, useGetPortfolioHistory } from '@portfolio-brief/api-client';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { ConnectivityBanner } from '~/api';
+import { useAppNavigation } from '~/navigation';
+import { setPreferences } from '~/preferences';
+import { useOnSessionEnd } from '~/session';
+import { Screen } from '~/ui';
+
+import { EmptyHome } from './empty-home';
+import { HoldingList } from './holding-list';
+import { HomeToolbar } from './home-toolbar';
+import { LIVE_QUERY_OPTIONS, useCachedAt } from './live-query';
+import { PortfolioPlaceholder } from './portfolio-placeholder';
+import { PortfolioSummary } from './portfolio-summary';
+import { useFirstHoldingPrompt } from './use-first-holding-prompt';
+
+/** Sample Home has no button to show amounts again. */
+function showAmounts(): void {
+  setPreferences({ areAmountsHidden: false });
+}
+
+export function HomeScreen() {
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const portfolioQuery = useGetPortfolio({ query: LIVE_QUERY_OPTIONS });
+  const historyQuery = useGetPortfolioHistory();
+  const cachedAt = useCachedAt(portfolioQuery);
+  const portfolio = portfolioQuery.data;
+  useFirstHoldingPrompt(portfolio);
+  useOnSessionEnd(showAmounts);
+
+  const openHolding = useCallback(
+    (holdingId: string) => navigation.navigate('HoldingDetail', { holdingId }),
+    [navigation],
+  );
+  const refreshHome = () => queryClient.invalidateQueries();
+
+  if (portfolio?.holdings.length === 0) {
+    return <EmptyHome onRefresh={refreshHome} />;
+  }
+  return (
+    <Screen>
+      <HomeToolbar />
+      {portfolio === undefined ? (
+        <PortfolioPlaceholder error={portfolioQuery.error} onRetry={refreshHome} />
+      ) : (
+        <HoldingList portfolio={portfolio} onRefresh={refreshHome} onSelectHolding={openHolding}>
+          <ConnectivityBanner />
+          <PortfolioSummary
+            portfolio={portfolio}
+            history={historyQuery.data ?? (historyQuery.isError ? [] : undefined)}
+            cachedAt={cachedAt}
+          />
+        </HoldingList>
+      )}
+    </Screen>
+  );
+}

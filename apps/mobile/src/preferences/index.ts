@@ -1,0 +1,7 @@
+export {
+  restorePreferences,
+  setPreferences,
+  usePreferences,
+  type Preferences,
+} from './preferences-store';
+export { selectLanguage, useLanguage } from './use-language';

@@ -1,0 +1,4 @@
+export { CurrencyToggle } from './currency-toggle';
+export { getDeviceTimeZone } from './time-zone';
+export { useDisplayCurrency } from './use-display-currency';
+export { useProfileSync } from './use-profile-sync';

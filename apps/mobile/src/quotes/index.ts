@@ -1,0 +1,2 @@
+export { isQuoteDelayed, isSimulated } from './quote-status.rules';
+export { useNow } from './use-now';

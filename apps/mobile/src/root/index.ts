@@ -1,0 +1,1 @@
+export { AppRoot, type AppProps } from './app-root';

@@ -1,0 +1,46 @@
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { SignInScreen } from '~/auth';
+import type { RootStackParamList } from '~/navigation';
+import { SampleHomeScreen } from '~/portfolio';
+import { useIsSignedIn } from '~/session';
+
+import { TabNavigator } from './tab-navigator';
+import { useNavigationTheme } from './use-navigation-theme';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  const isSignedIn = useIsSignedIn();
+  const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
+  const screenOptions: StackNavigationOptions = {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    ...(isMotionReduced && { animation: 'none' }),
+  };
+  // For screens with a close button: they slide up, and keep the full screen and its safe area.
+  const modalOptions: StackNavigationOptions = isMotionReduced
+    ? {}
+    : { animation: 'slide_from_bottom' };
+
+  return (
+    // The key unmounts an account's screens at once, without an exit transition.
+    <NavigationContainer key={String(isSignedIn)} theme={theme} initialState={initialState}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="SampleHome" component={SampleHomeScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} options={modalOptions} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

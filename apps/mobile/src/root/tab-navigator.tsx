@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import type { TabParamList } from '~/navigation';
+import { HomeScreen } from '~/portfolio';
+import { useProfileSync } from '~/profile';
+
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** Stays mounted for the whole session, so it also runs the session's background hooks. */
+export function TabNavigator() {
+  useProfileSync();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import { FONT_FAMILIES } from './tokens';
+
+export const FONT_ASSETS = {
+  [FONT_FAMILIES.regular]: require('pretendard/dist/public/static/Pretendard-Regular.otf'),
+  [FONT_FAMILIES.semibold]: require('pretendard/dist/public/static/Pretendard-SemiBold.otf'),
+  [FONT_FAMILIES.bold]: require('pretendard/dist/public/static/Pretendard-Bold.otf'),
+};

@@ -1,0 +1,12 @@
+export { FONT_ASSETS } from './fonts';
+export { LOGO_BARS, LOGO_SIZE } from './logo';
+export { ThemeScope } from './theme-scope';
+export {
+  AVATAR_COLORS,
+  BRAND_GRADIENT,
+  CASH_AVATAR_COLOR,
+  CHART_SERIES,
+  FONT_FAMILIES,
+  type Colors,
+} from './tokens';
+export { useColors, useThemeScheme } from './use-colors';

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { Text } from './text';
+
+/** From this text size on, `trailing` moves under the title, because both no longer fit a line. */
+const STACKED_FONT_SCALE = 1.4;
+const ROW_CLASS_NAME = 'min-h-[62px] flex-row items-center gap-3 py-2.5';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  tags?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** The row as one sentence. Leave it out when `trailing` is a control of its own. */
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  tags,
+  trailing,
+  onPress,
+  accessibilityLabel,
+}: ListRowProps) {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text weight="semibold" numberOfLines={2} className="shrink">
+            {title}
+          </Text>
+          {tags}
+        </View>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        )}
+        {isStacked && trailing}
+      </View>
+      {!isStacked && trailing}
+    </>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <View
+        accessible={accessibilityLabel !== undefined}
+        aria-label={accessibilityLabel}
+        className={ROW_CLASS_NAME}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className={`${ROW_CLASS_NAME} active:opacity-60`}
+    >
+      {content}
+    </Pressable>
+  );
+}

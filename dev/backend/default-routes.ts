@@ -1,0 +1,17 @@
+import type { PatchedProfileRequest } from '@portfolio-brief/api-client';
+
+import { buildHistory, buildPortfolio, buildSample } from './portfolio-fixtures';
+import { buildProfile } from './profile-fixtures';
+import type { RouteReply } from './routing';
+
+/** The replies that a test gets unless it sets its own. Any other route answers 404. */
+export const DEFAULT_ROUTES: Record<string, RouteReply> = {
+  'POST /auth/start': { authorization_url: 'https://api.example.com/auth/email' },
+  'POST /auth/callback': { token: 'new-token' },
+  'POST /auth/signout': null,
+  'GET /profile': buildProfile(),
+  'PATCH /profile': ({ body }) => buildProfile(body as PatchedProfileRequest),
+  'GET /sample': buildSample(),
+  'GET /portfolio': buildPortfolio(),
+  'GET /portfolio/history': buildHistory(),
+};

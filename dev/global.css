@@ -1,0 +1,13 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* Match the phone: Korean wraps between words, and a text field draws its own focus border. */
+body {
+  word-break: keep-all;
+}
+
+input,
+textarea {
+  outline: none;
+}

@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("portfolio_brief.briefs.urls")),
     path("", include("portfolio_brief.brokerage.urls")),
     path("", include("portfolio_brief.reviews.urls")),
+    path("", include("portfolio_brief.ask.urls")),
 ]
 
 handler400 = "portfolio_brief.core.errors.render_bad_request"

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from portfolio_brief.core.events import EventType, publish_public_event
 from portfolio_brief.core.http import ExternalServiceError
-from portfolio_brief.core.queues import Queue, enqueue_on_commit
+from portfolio_brief.core.queues import enqueue_on_commit
 from portfolio_brief.markets.gateways.base import MarketDataGateway, create_market_data_gateway
 from portfolio_brief.markets.models import Instrument
 from portfolio_brief.markets.news.services import are_headlines_due, refresh_headlines
@@ -28,7 +28,7 @@ DETAIL_EXPIRY_SECONDS = 15 * 60
 EVENT_DEBOUNCE_SECONDS = 2
 
 
-@shared_task(queue=Queue.QUOTES, expires=PRICE_EXPIRY_SECONDS)
+@shared_task(expires=PRICE_EXPIRY_SECONDS)
 def dispatch_price_refreshes() -> None:
     now = timezone.now()
     snapshot = get_snapshot()
@@ -42,35 +42,35 @@ def dispatch_price_refreshes() -> None:
     enqueue_price_refreshes(instruments, expiry_seconds=PRICE_EXPIRY_SECONDS)
 
 
-@shared_task(queue=Queue.QUOTES, expires=DETAIL_EXPIRY_SECONDS)
+@shared_task(expires=DETAIL_EXPIRY_SECONDS)
 def dispatch_detail_refreshes() -> None:
     enqueue_detail_refreshes(get_tracked_instruments())
 
 
-@shared_task(queue=Queue.QUOTES)
+@shared_task
 def run_price_refresh(instrument_ids: list[int]) -> None:
     instruments = list(Instrument.objects.filter(pk__in=instrument_ids))
     _run_and_publish(lambda gateway: refresh_prices(instruments, gateway))
 
 
-@shared_task(queue=Queue.QUOTES)
+@shared_task
 def run_fx_refresh() -> None:
     _run_and_publish(refresh_fx_rate)
 
 
-@shared_task(queue=Queue.SCHEDULED)
+@shared_task
 def run_detail_refresh(instrument_ids: list[int]) -> None:
     instruments = list(Instrument.objects.filter(pk__in=instrument_ids))
     refresh_headlines(instruments, is_interactive=False)
     refresh_profiles(instruments, is_interactive=False)
 
 
-@shared_task(queue=Queue.INTERACTIVE)
+@shared_task
 def publish_quotes_updated() -> None:
     publish_public_event(EventType.QUOTES_UPDATED)
 
 
-@shared_task(queue=Queue.SCHEDULED)
+@shared_task
 def prune_market_data() -> None:
     delete_expired_market_data()
 

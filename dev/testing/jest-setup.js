@@ -22,6 +22,14 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US', decimalSeparator: '.' }]),
 }));
 
+// Importing @react-navigation/stack 7 triggers this React Native deprecation notice.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    warn(message, ...details);
+  }
+};
+
 const AsyncStorage = require('@react-native-async-storage/async-storage');
 
 const { usePreferences } = require('~/preferences');

@@ -7,7 +7,7 @@ SECURITY_TYPE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 LEGAL_SUFFIX_PATTERN = re.compile(
-    r"([,\s]+(Inc|Incorporated|Corp|Corporation|Co|Ltd|Limited|plc|N\.V|S\.A)\.?)+"
+    r"([,\s]+(Inc|Incorporated|Corp|Corporation|Co|Ltd|Limited|plc|N\.V|S\.A|\(The\))\.?)+"
     r"(?=([\s-]+Class [A-Z])?$)",
     re.IGNORECASE,
 )

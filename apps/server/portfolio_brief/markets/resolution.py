@@ -55,7 +55,7 @@ def resolve_symbols(queries: Iterable[SymbolQuery]) -> dict[SymbolQuery, list[In
     }
 
 
-def find_normalized_names(names: Iterable[str]) -> dict[str, list[Instrument]]:
+def find_instruments_by_name(names: Iterable[str]) -> dict[str, list[Instrument]]:
     """Return the catalog's instruments with each name, ignoring case and spaces."""
     normalized_names = {name: normalize_name(name) for name in names}
     if not normalized_names:

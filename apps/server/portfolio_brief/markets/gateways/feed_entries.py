@@ -9,7 +9,7 @@ from typing import Any
 from urllib.parse import urlsplit
 
 import charset_normalizer
-import feedparser
+import feedparser.api
 from django.core.exceptions import ValidationError
 from django.core.validators import URLValidator
 from django.utils.html import strip_tags
@@ -31,7 +31,7 @@ def parse_feed(content: bytes, time_zone: tzinfo) -> list[HeadlineData]:
     """Return the entries with a title, an HTTP(S) link and a date; `time_zone` is the default."""
     # feedparser decodes undeclared EUC-KR, and CP949-only characters, as windows-1252.
     text = charset_normalizer.from_bytes(content, cp_isolation=FEED_ENCODINGS).best()
-    document = feedparser.parse(
+    document = feedparser.api.parse(  # type: ignore[no-untyped-call]
         BytesIO(str(text or "").encode()),
         response_headers={"content-type": "application/xml; charset=utf-8"},
     )

@@ -97,7 +97,7 @@ class OpenBbGateway:
         self, path: str, keys: Sequence[InstrumentKey], parameters: dict[str, str]
     ) -> dict[InstrumentKey, list[Row]]:
         unique_keys = list(dict.fromkeys(keys))
-        rows_by_key = {}
+        rows_by_key: dict[InstrumentKey, list[Row]] = {}
         for index in range(0, len(unique_keys), MAX_SYMBOLS_PER_REQUEST):
             batch = unique_keys[index : index + MAX_SYMBOLS_PER_REQUEST]
             rows_by_key |= self._fetch_batch(path, batch, parameters)

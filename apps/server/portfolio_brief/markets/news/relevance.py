@@ -22,12 +22,16 @@ AMBIGUOUS_NAMES = frozenset(
 )
 KOREAN_PARTICLES = "은|는|이|가|을|를|의|에|와|과|도|로|으로|만|에서|보다|까지|마저"
 MIN_BARE_SYMBOL_LENGTH = 3
+# Symbols and phrases that headlines use without meaning the instrument.
+AMBIGUOUS_SYMBOLS = frozenset({"ALL", "CEO", "COST", "ETF", "IPO", "LOW", "NEAR", "NEW", "NOW"})
+UNRELATED_PHRASE_PATTERN = re.compile(r"price target|target price", re.IGNORECASE)
 
 
 def is_headline_about(title: str, instrument: Instrument, other_names: Iterable[str]) -> bool:
     """`other_names` contain one of the instrument's names, as "Bitcoin Cash" contains "Bitcoin"."""
     for other_name in other_names:
         title = title.replace(other_name, " ")
+    title = UNRELATED_PHRASE_PATTERN.sub(" ", title)
 
     is_coin = instrument.market == Market.CRYPTO
     has_crypto_terms = CRYPTO_TERMS_PATTERN.search(title) is not None
@@ -41,10 +45,12 @@ def is_headline_about(title: str, instrument: Instrument, other_names: Iterable[
     # A stock and a coin can share a symbol, so the other words must show which one is meant.
     if has_other_terms:
         return False
-    if not is_coin and _contains_ticker_notation(title, instrument.symbol):
-        return True
-    is_distinctive = len(instrument.symbol) >= MIN_BARE_SYMBOL_LENGTH
-    return has_own_terms and is_distinctive and _contains_word(title, instrument.symbol)
+    symbol = instrument.symbol
+    is_distinctive = len(symbol) >= MIN_BARE_SYMBOL_LENGTH and symbol not in AMBIGUOUS_SYMBOLS
+    return has_own_terms and (
+        _contains_ticker_notation(title, symbol)
+        or (is_distinctive and _contains_word(title, symbol))
+    )
 
 
 def _contains_word(title: str, word: str) -> bool:

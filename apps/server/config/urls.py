@@ -2,6 +2,7 @@ from django.urls import include, path
 
 urlpatterns = [
     path("", include("portfolio_brief.core.urls")),
+    path("", include("portfolio_brief.notes.urls")),
     path("", include("portfolio_brief.markets.urls")),
     path("", include("portfolio_brief.accounts.urls")),
     path("", include("portfolio_brief.portfolio.urls")),

@@ -35,6 +35,7 @@ PERIODIC_TASKS = {
     # Five minutes before each quarter hour, at which briefs are written.
     "portfolio_brief.markets.tasks.dispatch_detail_refreshes": crontab(minute="10,25,40,55"),
     "portfolio_brief.markets.tasks.prune_market_data": DAILY,
+    "portfolio_brief.notes.tasks.prune_notes": DAILY,
 }
 
 app.conf.task_routes = {name: {"queue": queue.value} for name, queue in TASK_QUEUES.items()}

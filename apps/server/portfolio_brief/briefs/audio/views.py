@@ -12,7 +12,9 @@ from django.views.decorators.http import require_safe
 from portfolio_brief.briefs.audio.storage import AUDIO_CONTENT_TYPE, is_signature_valid
 from portfolio_brief.briefs.models import Brief
 
-_RANGE_PATTERN = re.compile(r"bytes=(?:(?P<first>\d{1,18})-(?P<last>\d{0,18})|-(?P<suffix>\d{1,18}))")
+_RANGE_PATTERN = re.compile(
+    r"bytes=(?:(?P<first>\d{1,18})-(?P<last>\d{0,18})|-(?P<suffix>\d{1,18}))"
+)
 
 
 @require_safe

@@ -8,7 +8,6 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
@@ -17,54 +16,173 @@ class Migration(migrations.Migration):
 
     operations = [
         migrations.CreateModel(
-            name='SlotRun',
+            name="SlotRun",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('type', models.CharField(choices=[('us_pre', 'Us Pre'), ('us_mid', 'Us Mid'), ('us_close', 'Us Close'), ('kr_open', 'Kr Open'), ('kr_close', 'Kr Close'), ('weekend', 'Weekend'), ('first', 'First')], max_length=8)),
-                ('slot_date', models.DateField()),
-                ('time_zone', models.CharField(blank=True, help_text='Weekend Reads only.', max_length=64)),
-                ('opened_at', models.DateTimeField()),
-                ('is_complete', models.BooleanField(default=False)),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                (
+                    "type",
+                    models.CharField(
+                        choices=[
+                            ("us_pre", "Us Pre"),
+                            ("us_mid", "Us Mid"),
+                            ("us_close", "Us Close"),
+                            ("kr_open", "Kr Open"),
+                            ("kr_close", "Kr Close"),
+                            ("weekend", "Weekend"),
+                            ("first", "First"),
+                        ],
+                        max_length=8,
+                    ),
+                ),
+                ("slot_date", models.DateField()),
+                (
+                    "time_zone",
+                    models.CharField(blank=True, help_text="Weekend Reads only.", max_length=64),
+                ),
+                ("opened_at", models.DateTimeField()),
+                ("is_complete", models.BooleanField(default=False)),
             ],
             options={
-                'constraints': [models.UniqueConstraint(fields=('slot_date', 'type', 'time_zone'), name='slot_run_unique_slot')],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("slot_date", "type", "time_zone"), name="slot_run_unique_slot"
+                    )
+                ],
             },
         ),
         migrations.CreateModel(
-            name='Brief',
+            name="Brief",
             fields=[
-                ('body', models.TextField(blank=True, default='')),
-                ('figures', models.JSONField(blank=True, default=list)),
-                ('sources', models.JSONField(blank=True, default=list)),
-                ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
-                ('type', models.CharField(choices=[('us_pre', 'Us Pre'), ('us_mid', 'Us Mid'), ('us_close', 'Us Close'), ('kr_open', 'Kr Open'), ('kr_close', 'Kr Close'), ('weekend', 'Weekend'), ('first', 'First')], max_length=8)),
-                ('language', models.CharField(choices=[('en', 'English'), ('ko', 'Korean')], max_length=2)),
-                ('slot_date', models.DateField()),
-                ('scheduled_at', models.DateTimeField()),
-                ('status', models.CharField(choices=[('queued', 'Queued'), ('generating', 'Generating'), ('ready', 'Ready'), ('failed', 'Failed')], default='queued', max_length=10)),
-                ('created_at', models.DateTimeField(default=django.utils.timezone.now)),
-                ('data_as_of', models.DateField()),
-                ('headline', models.TextField(blank=True, default='')),
-                ('contributions', models.JSONField(blank=True, default=list)),
-                ('contributions_start_date', models.DateField(blank=True, null=True)),
-                ('contributions_date', models.DateField(blank=True, null=True)),
-                ('generated_at', models.DateTimeField(blank=True, null=True)),
-                ('rewrite_at', models.DateTimeField(blank=True, null=True)),
-                ('audio_status', models.CharField(choices=[('pending', 'Pending'), ('ready', 'Ready'), ('unavailable', 'Unavailable')], default='pending', max_length=11)),
-                ('audio_key', models.CharField(blank=True, default='', max_length=200)),
-                ('audio_duration', models.FloatField(blank=True, null=True)),
-                ('paragraph_timings', models.JSONField(blank=True, default=list)),
-                ('audio_updated_at', models.DateTimeField(blank=True, null=True)),
-                ('job_step', models.CharField(blank=True, choices=[('text', 'Text'), ('audio', 'Audio')], default='', max_length=5)),
-                ('job_queue', models.CharField(blank=True, default='', max_length=16)),
-                ('job_due_at', models.DateTimeField(blank=True, null=True)),
-                ('job_lease_id', models.UUIDField(blank=True, null=True)),
-                ('job_attempt_count', models.PositiveSmallIntegerField(default=0)),
-                ('user', models.ForeignKey(blank=True, db_index=False, null=True, on_delete=django.db.models.deletion.CASCADE, to=settings.AUTH_USER_MODEL)),
+                ("body", models.TextField(blank=True, default="")),
+                ("figures", models.JSONField(blank=True, default=list)),
+                ("sources", models.JSONField(blank=True, default=list)),
+                (
+                    "id",
+                    models.UUIDField(
+                        default=uuid.uuid4, editable=False, primary_key=True, serialize=False
+                    ),
+                ),
+                (
+                    "type",
+                    models.CharField(
+                        choices=[
+                            ("us_pre", "Us Pre"),
+                            ("us_mid", "Us Mid"),
+                            ("us_close", "Us Close"),
+                            ("kr_open", "Kr Open"),
+                            ("kr_close", "Kr Close"),
+                            ("weekend", "Weekend"),
+                            ("first", "First"),
+                        ],
+                        max_length=8,
+                    ),
+                ),
+                (
+                    "language",
+                    models.CharField(choices=[("en", "English"), ("ko", "Korean")], max_length=2),
+                ),
+                ("slot_date", models.DateField()),
+                ("scheduled_at", models.DateTimeField()),
+                (
+                    "status",
+                    models.CharField(
+                        choices=[
+                            ("queued", "Queued"),
+                            ("generating", "Generating"),
+                            ("ready", "Ready"),
+                            ("failed", "Failed"),
+                        ],
+                        default="queued",
+                        max_length=10,
+                    ),
+                ),
+                ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("data_as_of", models.DateField()),
+                ("headline", models.TextField(blank=True, default="")),
+                ("contributions", models.JSONField(blank=True, default=list)),
+                ("contributions_start_date", models.DateField(blank=True, null=True)),
+                ("contributions_date", models.DateField(blank=True, null=True)),
+                ("generated_at", models.DateTimeField(blank=True, null=True)),
+                ("rewrite_at", models.DateTimeField(blank=True, null=True)),
+                (
+                    "audio_status",
+                    models.CharField(
+                        choices=[
+                            ("pending", "Pending"),
+                            ("ready", "Ready"),
+                            ("unavailable", "Unavailable"),
+                        ],
+                        default="pending",
+                        max_length=11,
+                    ),
+                ),
+                ("audio_key", models.CharField(blank=True, default="", max_length=200)),
+                ("audio_duration", models.FloatField(blank=True, null=True)),
+                ("paragraph_timings", models.JSONField(blank=True, default=list)),
+                ("audio_updated_at", models.DateTimeField(blank=True, null=True)),
+                (
+                    "job_step",
+                    models.CharField(
+                        blank=True,
+                        choices=[("text", "Text"), ("audio", "Audio")],
+                        default="",
+                        max_length=5,
+                    ),
+                ),
+                ("job_queue", models.CharField(blank=True, default="", max_length=16)),
+                ("job_due_at", models.DateTimeField(blank=True, null=True)),
+                ("job_lease_id", models.UUIDField(blank=True, null=True)),
+                ("job_attempt_count", models.PositiveSmallIntegerField(default=0)),
+                (
+                    "user",
+                    models.ForeignKey(
+                        blank=True,
+                        db_index=False,
+                        null=True,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
             ],
             options={
-                'indexes': [models.Index(fields=['user', '-scheduled_at'], name='brief_user_newest'), models.Index(condition=models.Q(('job_due_at__isnull', False)), fields=['job_due_at'], name='brief_due_job'), models.Index(condition=models.Q(('rewrite_at__isnull', False)), fields=['rewrite_at'], name='brief_rewrite'), models.Index(condition=models.Q(('audio_status', 'ready')), fields=['audio_updated_at'], name='brief_stored_audio')],
-                'constraints': [models.UniqueConstraint(fields=('user', 'type', 'slot_date'), name='brief_unique_slot'), models.UniqueConstraint(condition=models.Q(('user', None)), fields=('language', 'type', 'slot_date'), name='brief_unique_sample_slot'), models.UniqueConstraint(condition=models.Q(('type', 'first')), fields=('user',), name='brief_unique_first')],
+                "indexes": [
+                    models.Index(fields=["user", "-scheduled_at"], name="brief_user_newest"),
+                    models.Index(
+                        condition=models.Q(("job_due_at__isnull", False)),
+                        fields=["job_due_at"],
+                        name="brief_due_job",
+                    ),
+                    models.Index(
+                        condition=models.Q(("rewrite_at__isnull", False)),
+                        fields=["rewrite_at"],
+                        name="brief_rewrite",
+                    ),
+                    models.Index(
+                        condition=models.Q(("audio_status", "ready")),
+                        fields=["audio_updated_at"],
+                        name="brief_stored_audio",
+                    ),
+                ],
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("user", "type", "slot_date"), name="brief_unique_slot"
+                    ),
+                    models.UniqueConstraint(
+                        condition=models.Q(("user", None)),
+                        fields=("language", "type", "slot_date"),
+                        name="brief_unique_sample_slot",
+                    ),
+                    models.UniqueConstraint(
+                        condition=models.Q(("type", "first")),
+                        fields=("user",),
+                        name="brief_unique_first",
+                    ),
+                ],
             },
         ),
     ]

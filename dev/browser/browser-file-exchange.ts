@@ -1,15 +1,4 @@
-import type { FileExchange, PickedFile } from '~/services';
-
-function toPickedFile(file: File): PickedFile {
-  return {
-    name: file.name,
-    size: file.size,
-    async readBase64() {
-      const bytes = new Uint8Array(await file.arrayBuffer());
-      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-    },
-  };
-}
+import type { FileExchange } from '~/services';
 
 export const browserFileExchange: FileExchange = {
   pickCsv() {
@@ -20,7 +9,7 @@ export const browserFileExchange: FileExchange = {
     return new Promise((resolve) => {
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(file ? toPickedFile(file) : null);
+        resolve(file ? { name: file.name, content: file } : null);
       };
       input.oncancel = () => resolve(null);
       input.click();

@@ -7,12 +7,7 @@ export class FakeFileExchange implements FileExchange {
 
   async pickCsv(): Promise<PickedFile | null> {
     if (this.nextFile === null) return null;
-    const bytes = Buffer.from(this.nextFile.text);
-    return {
-      name: this.nextFile.name,
-      size: bytes.length,
-      readBase64: async () => bytes.toString('base64'),
-    };
+    return { name: this.nextFile.name, content: new Blob([this.nextFile.text]) };
   }
 
   async shareCsv(fileName: string, text: string): Promise<void> {

@@ -24,8 +24,10 @@ export const fileAudioCache: AudioCache = {
   async listKeys() {
     return getAudioDirectory()
       .list()
-      .filter((entry) => entry.name.endsWith(AUDIO_EXTENSION))
-      .map((entry) => entry.name.slice(0, -AUDIO_EXTENSION.length));
+      .filter((entry) => entry instanceof File)
+      .filter((file) => file.name.endsWith(AUDIO_EXTENSION))
+      .sort((left, right) => (left.lastModified ?? 0) - (right.lastModified ?? 0))
+      .map((file) => file.name.slice(0, -AUDIO_EXTENSION.length));
   },
 
   async getUri(key) {

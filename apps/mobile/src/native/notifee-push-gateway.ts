@@ -26,6 +26,7 @@ export class NotifeePushGateway implements PushGateway {
   private openListener: ((notificationId: string) => void) | null = null;
   private pendingOpenId: string | null = null;
   private hasReadInitialNotification = false;
+  private lastOperation: Promise<void> = Promise.resolve();
 
   /** Construct at startup: Android runs the background handler before any component mounts. */
   constructor() {
@@ -52,16 +53,8 @@ export class NotifeePushGateway implements PushGateway {
     return Linking.openSettings();
   }
 
-  async schedule(notifications: readonly ScheduledNotification[]): Promise<void> {
-    await notifee.cancelTriggerNotifications();
-    for (const notification of notifications) {
-      // notifee throws on a timestamp that has passed.
-      if (notification.timestamp <= Date.now()) continue;
-      await notifee.createTriggerNotification(toNotifeeNotification(notification), {
-        type: TriggerType.TIMESTAMP,
-        timestamp: notification.timestamp,
-      });
-    }
+  schedule(notifications: readonly ScheduledNotification[]): Promise<void> {
+    return this.enqueue(() => replaceTriggers(notifications));
   }
 
   async display(notification: PushNotification): Promise<void> {
@@ -70,7 +63,7 @@ export class NotifeePushGateway implements PushGateway {
 
   cancelAll(): Promise<void> {
     this.pendingOpenId = null;
-    return notifee.cancelAllNotifications();
+    return this.enqueue(() => notifee.cancelAllNotifications());
   }
 
   onReceive(listener: (notificationId: string) => void): Unsubscribe {
@@ -89,6 +82,12 @@ export class NotifeePushGateway implements PushGateway {
     };
   }
 
+  /** Runs operations in order, so that an earlier schedule cannot outlive a later cancellation. */
+  private enqueue(operation: () => Promise<void>): Promise<void> {
+    this.lastOperation = this.lastOperation.then(operation, operation);
+    return this.lastOperation;
+  }
+
   private handleEvent({ type, detail }: Event): void {
     if (type === EventType.PRESS) this.reportTap(detail.notification?.id);
   }
@@ -105,6 +104,18 @@ export class NotifeePushGateway implements PushGateway {
     if (notificationId === undefined) return;
     this.pendingOpenId = this.openListener ? null : notificationId;
     this.openListener?.(notificationId);
+  }
+}
+
+async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  for (const notification of notifications) {
+    // notifee throws on a timestamp that has passed.
+    if (notification.timestamp <= Date.now()) continue;
+    await notifee.createTriggerNotification(toNotifeeNotification(notification), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: notification.timestamp,
+    });
   }
 }
 

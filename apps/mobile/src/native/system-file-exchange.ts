@@ -18,9 +18,7 @@ export const systemFileExchange: FileExchange = {
   async pickCsv() {
     const { assets } = await getDocumentAsync({ type: CSV_MIME_TYPES });
     const asset = assets?.[0];
-    if (!asset) return null;
-    const file = new File(asset.uri);
-    return { name: asset.name, size: file.size, readBase64: () => file.base64() };
+    return asset ? { name: asset.name, content: new File(asset.uri) } : null;
   },
 
   async shareCsv(fileName, text) {

@@ -1,8 +1,6 @@
 export interface PickedFile {
   name: string;
-  /** In bytes. */
-  size: number;
-  readBase64(): Promise<string>;
+  content: Blob;
 }
 
 /** The system's file picker and share sheet. */

@@ -1,0 +1,102 @@
+import type { BriefType } from '@portfolio-brief/api-client';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { QueryErrorState } from '~/api';
+import { useAppNavigation, type ScreenProps } from '~/navigation';
+import { useColors } from '~/theme';
+import { Button, EmptyState, Header, Screen, ScreenScrollView, Skeleton } from '~/ui';
+
+import { BriefArticle } from './brief-article';
+import { useBrief, useSlotBrief } from './brief-queries';
+import { isBeingWritten } from './briefs.rules';
+
+export function BriefReaderScreen({ route: { params } }: ScreenProps<'BriefReader'>) {
+  return 'briefId' in params ? (
+    <BriefReader key={params.briefId} briefId={params.briefId} />
+  ) : (
+    <SlotReader type={params.type} slotDate={params.slotDate} />
+  );
+}
+
+/** A scheduled notification names a slot, whose brief may not exist yet. */
+function SlotReader({ type, slotDate }: { type: BriefType; slotDate: string }) {
+  const { data: brief, error, refetch } = useSlotBrief(type, slotDate);
+  if (brief) return <BriefReader key={brief.id} briefId={brief.id} />;
+  return (
+    <ReaderFrame type={type}>
+      {brief === null ? (
+        <UnreadyBrief isInProgress />
+      ) : (
+        <Placeholder error={error} onRetry={refetch} />
+      )}
+    </ReaderFrame>
+  );
+}
+
+function BriefReader({ briefId }: { briefId: string }) {
+  const { data: brief, error, refetch } = useBrief(briefId);
+  return (
+    <ReaderFrame type={brief?.type}>
+      {brief === undefined && <Placeholder error={error} onRetry={refetch} />}
+      {brief?.status === 'ready' && <BriefArticle brief={brief} />}
+      {brief && brief.status !== 'ready' && <UnreadyBrief isInProgress={isBeingWritten(brief)} />}
+    </ReaderFrame>
+  );
+}
+
+function ReaderFrame({ type, children }: PropsWithChildren<{ type: BriefType | undefined }>) {
+  const { t } = useTranslation(['briefs', 'common']);
+  return (
+    <Screen surface="card">
+      <Header title={type === undefined ? t('brief') : t(`common:briefTypes.${type}`)} />
+      {children}
+    </Screen>
+  );
+}
+
+function Placeholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <ScreenScrollView>
+      {error ? (
+        <QueryErrorState error={error} onRetry={onRetry} />
+      ) : (
+        <View accessible role="progressbar" aria-label={t('loading')} className="gap-3 px-1">
+          <Skeleton className="h-4 w-40" />
+          <Skeleton className="h-14" />
+          <Skeleton className="h-40" />
+          <Skeleton className="h-5" />
+          <Skeleton className="h-5" />
+          <Skeleton className="h-5 w-2/3" />
+        </View>
+      )}
+    </ScreenScrollView>
+  );
+}
+
+function UnreadyBrief({ isInProgress }: { isInProgress: boolean }) {
+  const { t } = useTranslation('briefs');
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const state = isInProgress ? 'writing' : 'failed';
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon={isInProgress ? PenLine : CircleAlert}
+        title={t(`${state}.title`)}
+        message={t(`${state}.message`)}
+      >
+        {isInProgress && <ActivityIndicator aria-hidden color={colors.accent} />}
+        <Button
+          variant="text"
+          label={t('seeAll')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Briefs' })}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Brief, Contribution, ParagraphTiming } from '@portfolio-brief/api-client';
+
+/** A seek can land slightly before its target, which must not select the previous paragraph. */
+const SEEK_TOLERANCE_SECONDS = 0.1;
+
+export interface BriefSection {
+  slotDate: string;
+  data: Brief[];
+}
+
+/** Positions along a bar's row, as fractions of its width. */
+export interface BarExtent {
+  start: number;
+  width: number;
+}
+
+export function isBeingWritten({ status }: Brief): boolean {
+  return status === 'queued' || status === 'generating';
+}
+
+export function getListenMinutes(durationSeconds: number): number {
+  return Math.max(Math.round(durationSeconds / 60), 1);
+}
+
+/** Returns one section per slot date, newest first. Briefs keep their order within a section. */
+export function groupBySlotDate(briefs: readonly Brief[]): BriefSection[] {
+  const slotDates = [...new Set(briefs.map((brief) => brief.slot_date))].sort().reverse();
+  return slotDates.map((slotDate) => ({
+    slotDate,
+    data: briefs.filter((brief) => brief.slot_date === slotDate),
+  }));
+}
+
+/** Returns the index of the paragraph spoken at `positionSeconds`, or -1 during the headline. */
+export function getSpokenIndex(
+  timings: readonly ParagraphTiming[],
+  positionSeconds: number,
+): number {
+  return (
+    timings.filter(({ start }) => start <= positionSeconds + SEEK_TOLERANCE_SECONDS).length - 1
+  );
+}
+
+/** Lays the bars out on one scale: losses extend left of `axis`, and gains right of it. */
+export function getBarLayout(contributions: readonly Contribution[]): {
+  axis: number;
+  extents: BarExtent[];
+} {
+  const amounts = contributions.map(({ amount }) => Number(amount));
+  const minimum = Math.min(0, ...amounts);
+  const range = Math.max(0, ...amounts) - minimum || 1;
+  return {
+    axis: Math.abs(minimum) / range,
+    extents: amounts.map((amount) => ({
+      start: (Math.min(amount, 0) - minimum) / range,
+      width: Math.abs(amount) / range,
+    })),
+  };
+}

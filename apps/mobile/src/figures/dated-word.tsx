@@ -1,0 +1,74 @@
+import type { Source } from '@portfolio-brief/api-client';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '~/ui';
+
+import type { FigureSegment, Word } from './stored-text.rules';
+import { getFigureTone, useFigureFormat } from './use-figure-format';
+
+export type TextVariant = 'reading' | 'body' | 'heading';
+
+// An ordinary space has no width at the end of a `Text`.
+const NO_BREAK_SPACE = '\u00A0';
+const FIGURE_HIT_SLOP = { top: 10, bottom: 10 };
+
+interface DatedWordProps {
+  word: Word;
+  variant: TextVariant;
+  isHighlighted: boolean;
+  onFigurePress: (segment: FigureSegment) => void;
+  onSourcePress: (source: Source) => void;
+}
+
+export function DatedWord({
+  word,
+  variant,
+  isHighlighted,
+  onFigurePress,
+  onSourcePress,
+}: DatedWordProps) {
+  const { formatFigureDate, formatFigureLabel, formatFigureValue } = useFigureFormat();
+  const textProps = { variant, className: variant === 'body' ? 'leading-6' : '' };
+
+  const segments = word.map((segment, index) => {
+    const space = index === word.length - 1 ? NO_BREAK_SPACE : '';
+    if (segment.kind !== 'figure') {
+      const linkProps = segment.kind === 'source' && {
+        tone: 'accent' as const,
+        onPress: () => onSourcePress(segment.source),
+      };
+      return (
+        <Text key={index} {...textProps} {...linkProps}>
+          {segment.text + space}
+        </Text>
+      );
+    }
+    const { figure, text } = segment;
+    return (
+      <Pressable
+        key={index}
+        role="button"
+        aria-label={formatFigureLabel(figure, text)}
+        hitSlop={FIGURE_HIT_SLOP}
+        onPress={() => onFigurePress(segment)}
+        className="max-w-full flex-row flex-wrap items-center active:opacity-60"
+      >
+        <Text {...textProps} weight="semibold" tone={getFigureTone(figure)}>
+          {formatFigureValue(figure, text) + NO_BREAK_SPACE}
+        </Text>
+        <View className={`rounded-md px-1.5 py-px ${isHighlighted ? 'bg-card' : 'bg-fill'}`}>
+          <Text variant="tag" weight="regular" tone="secondary">
+            {formatFigureDate(figure)}
+          </Text>
+        </View>
+        {space !== '' && <Text {...textProps}>{space}</Text>}
+      </Pressable>
+    );
+  });
+
+  return segments.length === 1 ? (
+    segments
+  ) : (
+    <View className="max-w-full flex-row flex-wrap items-center">{segments}</View>
+  );
+}

@@ -1,0 +1,2 @@
+export { DatedText } from './dated-text';
+export { SourceList } from './source-list';

@@ -1,0 +1,61 @@
+import { buildFigure, buildSource } from '@portfolio-brief/dev/backend/brief-fixtures';
+
+import { parseStoredText } from './stored-text.rules';
+
+const figure = buildFigure();
+const source = buildSource();
+
+function parseBody(body: string, sources = [source]) {
+  return parseStoredText({ body, figures: [figure], sources });
+}
+
+function getWordTexts(body: string) {
+  return parseBody(body).map(({ words }) =>
+    words.map((word) => word.map((segment) => segment.text).join('')),
+  );
+}
+
+describe('parseStoredText', () => {
+  it('splits paragraphs at blank lines', () => {
+    expect(getWordTexts('One two.\n\nThree.')).toEqual([['One', 'two.'], ['Three.']]);
+  });
+
+  it('keeps punctuation in the word of the figure that it follows', () => {
+    expect(parseBody('Up [3.4%](figure:f1).')[0]?.words[1]).toEqual([
+      { kind: 'figure', text: '3.4%', figure },
+      { kind: 'text', text: '.' },
+    ]);
+  });
+
+  it('keeps a Korean particle in the word of its figure', () => {
+    expect(getWordTexts('총 자산은 [62,581달러](figure:f1)예요.')).toEqual([
+      ['총', '자산은', '62,581달러예요.'],
+    ]);
+  });
+
+  it('splits a cited headline into words that refer to its source', () => {
+    expect(parseBody('[Chips climb](source:s1)')[0]?.words).toEqual([
+      [{ kind: 'source', text: 'Chips', source }],
+      [{ kind: 'source', text: 'climb', source }],
+    ]);
+  });
+
+  it('treats a source without an HTTP URL as text', () => {
+    const [paragraph] = parseBody('[Chips](source:s1)', [buildSource({ url: 'tel:5550100' })]);
+
+    expect(paragraph?.words).toEqual([[{ kind: 'text', text: 'Chips' }]]);
+  });
+
+  it('marks a heading and removes its prefix', () => {
+    expect(parseBody('## Risks')).toEqual([
+      { isHeading: true, words: [[{ kind: 'text', text: 'Risks' }]] },
+    ]);
+  });
+
+  it.each(['[site](https://example.com)', '<b>bold</b>', '**bold**'])(
+    'leaves %s as text',
+    (text) => {
+      expect(parseBody(text)[0]?.words).toEqual([[{ kind: 'text', text }]]);
+    },
+  );
+});

@@ -1,0 +1,78 @@
+import type { Figure, Source } from '@portfolio-brief/api-client';
+
+import { isHttpUrl } from '~/services';
+
+export interface FigureSegment {
+  kind: 'figure';
+  text: string;
+  figure: Figure;
+}
+
+export type Segment =
+  { kind: 'text'; text: string } | { kind: 'source'; text: string; source: Source } | FigureSegment;
+
+export interface StoredText {
+  body: string;
+  figures: readonly Figure[];
+  sources?: readonly Source[];
+}
+
+/** Segments with no space between them. A line never breaks inside a word. */
+export type Word = Segment[];
+
+export interface Paragraph {
+  isHeading: boolean;
+  words: Word[];
+}
+
+const HEADING_PREFIX = '## ';
+const REFERENCE_PATTERN = /\[([^[\]]*)\]\((?:figure|source):([fs]\d+)\)/g;
+
+/** Returns one paragraph per block of `body`, so an index here is also an index into its timings. */
+export function parseStoredText(storedText: StoredText): Paragraph[] {
+  return storedText.body.split('\n\n').map((block) => {
+    const isHeading = block.startsWith(HEADING_PREFIX);
+    const text = isHeading ? block.slice(HEADING_PREFIX.length) : block;
+    return { isHeading, words: groupIntoWords(parseSegments(text, storedText)) };
+  });
+}
+
+function parseSegments(text: string, storedText: StoredText): Segment[] {
+  const segments: Segment[] = [];
+  let offset = 0;
+  for (const match of text.matchAll(REFERENCE_PATTERN)) {
+    const [reference, label = '', id = ''] = match;
+    segments.push(
+      { kind: 'text', text: text.slice(offset, match.index) },
+      resolveReference(label, id, storedText),
+    );
+    offset = match.index + reference.length;
+  }
+  return [...segments, { kind: 'text', text: text.slice(offset) }];
+}
+
+/** A reference to an unknown id, or to a source without an HTTP(S) URL, is plain text. */
+function resolveReference(text: string, id: string, { figures, sources }: StoredText): Segment {
+  const figure = figures.find((candidate) => candidate.id === id);
+  if (figure) return { kind: 'figure', text, figure };
+  const source = sources?.find((candidate) => candidate.id === id);
+  return source && isHttpUrl(source.url)
+    ? { kind: 'source', text, source }
+    : { kind: 'text', text };
+}
+
+function groupIntoWords(segments: Segment[]): Word[] {
+  let currentWord: Word = [];
+  const words = [currentWord];
+  for (const segment of segments) {
+    const parts = segment.kind === 'figure' ? [segment.text] : segment.text.split(/\s+/);
+    parts.forEach((text, index) => {
+      if (index > 0) {
+        currentWord = [];
+        words.push(currentWord);
+      }
+      if (text !== '') currentWord.push({ ...segment, text });
+    });
+  }
+  return words.filter((word) => word.length > 0);
+}

@@ -1,0 +1,3 @@
+export { useBriefNotifications } from './use-brief-notifications';
+export { useBriefOpened } from './use-brief-opened';
+export { useNotificationPermission } from './use-notification-permission';

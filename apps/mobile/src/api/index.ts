@@ -2,6 +2,7 @@ export { connectTransport } from './connect-transport';
 export { ConnectivityBanner } from './connectivity-banner';
 export { useConnectivity, useIsOffline } from './connectivity-store';
 export { refreshHoldingQueries } from './event-invalidation';
+export { createIdempotencyKey } from './idempotency-key';
 export { createQueryClient } from './query-client';
 export { QueryErrorState } from './query-error-state';
 export { startQueryPersistence } from './query-persistence';

@@ -1,21 +1,27 @@
 import type { Currency, Portfolio } from '@portfolio-brief/api-client';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { getChangeTone, selectAmount, useFormat } from '~/format';
 import { Icon, Text } from '~/ui';
+
+import { DayChangeSheet } from './day-change-sheet';
+import { getDayChangeDates, hasBreakdown } from './day-change.rules';
 
 const LINE_CLASS_NAME = 'flex-row flex-wrap items-center gap-x-1.5 self-start';
 
 interface DayChangeProps {
   portfolio: Portfolio;
   currency: Currency;
-  onPress?: () => void;
 }
 
 /** The day change, labelled with the trading dates that it covers. */
-export function DayChange({ portfolio, currency, onPress }: DayChangeProps) {
+export function DayChange({ portfolio, currency }: DayChangeProps) {
+  const { t } = useTranslation('portfolio');
   const format = useFormat();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const change = selectAmount(portfolio.day_change, currency);
   const percent = selectAmount(portfolio.day_change_pct, currency);
   if (change === null) {
@@ -30,23 +36,32 @@ export function DayChange({ portfolio, currency, onPress }: DayChangeProps) {
         {percent === null ? amountText : `${amountText} (${percentText})`}
       </Text>
       <Text variant="caption" tone="secondary">
-        {format.formatDateRange(portfolio.trading_dates)}
+        {format.formatDateRange(getDayChangeDates(portfolio, currency))}
       </Text>
     </>
   );
 
-  if (onPress === undefined) {
+  if (!hasBreakdown(portfolio, currency)) {
     return <View className={LINE_CLASS_NAME}>{content}</View>;
   }
   return (
-    // The negative margin gives a 44-point touch target the height of one line.
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      className={`${LINE_CLASS_NAME} z-10 -my-3 py-3 active:opacity-60`}
-    >
-      {content}
-      <Icon icon={ChevronRight} size={14} tone="secondary" />
-    </Pressable>
+    <>
+      {/* The negative margin gives a 44-point touch target the height of one line. */}
+      <Pressable
+        role="button"
+        accessibilityHint={t('breakdown.hint')}
+        onPress={() => setIsSheetVisible(true)}
+        className={`${LINE_CLASS_NAME} z-10 -my-3 py-3 active:opacity-60`}
+      >
+        {content}
+        <Icon icon={ChevronRight} size={14} tone="secondary" />
+      </Pressable>
+      <DayChangeSheet
+        portfolio={portfolio}
+        currency={currency}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }

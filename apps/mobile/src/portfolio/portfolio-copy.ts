@@ -10,6 +10,24 @@ const en = {
   hideAmounts: 'Hide amounts',
   showAmounts: 'Show amounts',
   hiddenAmount: 'amount hidden',
+  breakdown: {
+    title: 'Day change',
+    hint: 'Shows the change by market',
+    markets: {
+      US: 'US stocks & ETFs',
+      KOSPI: 'KOSPI',
+      KOSDAQ: 'KOSDAQ',
+      CRYPTO: 'Crypto',
+      CASH: 'Cash',
+    },
+    currencyEffect: 'Exchange rate',
+    rateChange: '{{date}} · USD/KRW {{previous}} to {{current}}',
+    total: 'Total',
+    explanation: {
+      USD: 'Each market shows its price moves. The exchange rate line is how much USD/KRW changed the dollar value of what you hold in won.',
+      KRW: 'Each market shows its price moves. The exchange rate line is how much USD/KRW changed the won value of what you hold in dollars.',
+    },
+  },
   synced: 'synced',
   empty: {
     title: 'Start with one holding',
@@ -37,6 +55,24 @@ const ko: typeof en = {
   hideAmounts: '금액 숨기기',
   showAmounts: '금액 보기',
   hiddenAmount: '금액 숨김',
+  breakdown: {
+    title: '일간 변동',
+    hint: '시장별 변동을 보여줘요',
+    markets: {
+      US: '미국 주식·ETF',
+      KOSPI: '코스피',
+      KOSDAQ: '코스닥',
+      CRYPTO: '가상자산',
+      CASH: '현금',
+    },
+    currencyEffect: '환율 효과',
+    rateChange: '{{date}} · {{previous}}원에서 {{current}}원',
+    total: '합계',
+    explanation: {
+      USD: '시장별 금액은 가격 변동분이에요. 환율 효과는 환율이 움직여 원화 자산의 달러 가치가 달라진 금액이에요.',
+      KRW: '시장별 금액은 가격 변동분이에요. 환율 효과는 환율이 움직여 달러 자산의 원화 가치가 달라진 금액이에요.',
+    },
+  },
   synced: '연동',
   empty: {
     title: '한 종목부터 시작해 보세요',

@@ -18,11 +18,10 @@ interface PortfolioSummaryProps {
   history: readonly HistoryPoint[] | undefined;
   /** When the values were fetched, if they are no longer live. */
   cachedAt: number | null;
-  onDayChangePress?: () => void;
 }
 
 export function PortfolioSummary(props: PortfolioSummaryProps) {
-  const { portfolio, history, cachedAt, onDayChangePress } = props;
+  const { portfolio, history, cachedAt } = props;
   const { t } = useTranslation(['portfolio', 'common']);
   const format = useFormat();
   const { currency } = useDisplayCurrency();
@@ -49,7 +48,7 @@ export function PortfolioSummary(props: PortfolioSummaryProps) {
       {scrubbedPoint ? (
         <Text tone="secondary">{format.formatDate(scrubbedPoint.date, 'weekday')}</Text>
       ) : (
-        <DayChange portfolio={portfolio} currency={currency} onPress={onDayChangePress} />
+        <DayChange portfolio={portfolio} currency={currency} />
       )}
       {!portfolio.is_complete && (
         <Text variant="caption" tone="warning" className="pt-1">

@@ -2,7 +2,10 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ReviewScreen } from '~/review';
 import { SignInScreen } from '~/auth';
+import { BriefReaderScreen } from '~/briefs';
+import { ImportHoldingsScreen } from '~/imports';
 import type { RootStackParamList } from '~/navigation';
 import { SampleHomeScreen } from '~/portfolio';
 import { useIsSignedIn } from '~/session';
@@ -33,6 +36,12 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="ImportHoldings"
+              component={ImportHoldingsScreen}
+              options={modalOptions}
+            />
+            <Stack.Screen name="Review" component={ReviewScreen} />
           </>
         ) : (
           <>
@@ -40,6 +49,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             <Stack.Screen name="SignIn" component={SignInScreen} options={modalOptions} />
           </>
         )}
+        <Stack.Screen name="BriefReader" component={BriefReaderScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -10,7 +10,7 @@ from portfolio_brief.markets.choices import KOREAN_MARKETS
 from portfolio_brief.markets.models import Instrument
 from portfolio_brief.markets.resolution import (
     SymbolQuery,
-    find_normalized_names,
+    find_instruments_by_name,
     resolve_symbols,
 )
 from portfolio_brief.markets.symbols import normalize_symbol
@@ -58,7 +58,7 @@ class InstrumentIndex:
                 self._queries[row.number] = error
         queries = [query for query in self._queries.values() if isinstance(query, SymbolQuery)]
         self._by_query = resolve_symbols({query for query in queries if query.symbol})
-        self._by_name = find_normalized_names({_get_name(row) for row in rows})
+        self._by_name = find_instruments_by_name({_get_name(row) for row in rows})
 
     def get_instrument(self, row: Row) -> Instrument:
         query = self._queries[row.number]

@@ -14,7 +14,8 @@ from portfolio_brief.portfolio.imports.csv_columns import Column, Header, parse_
 from portfolio_brief.portfolio.imports.csv_numbers import find_decimal_separators
 
 MAX_ROW_COUNT = 5000
-_ENCODINGS = ["utf_8", "utf_16", "cp949", "cp1252"]
+# Latin-1 stands for Windows-1252, which the detector prefers to valid UTF-8 that contains "₩".
+_ENCODINGS = ["utf_8", "utf_16", "cp949", "latin_1"]
 _DELIMITERS = (",", ";", "\t")
 _NUMBER_COLUMNS = (Column.QUANTITY, Column.UNIT_COST, Column.TOTAL_COST, Column.VALUE)
 _INVISIBLE_CHARACTERS = str.maketrans("", "", "\ufeff\u200b\u200e\u200f\x1a")
@@ -45,9 +46,9 @@ class Table:
 
 
 def read_table(content: bytes) -> Table:
-    match = from_bytes(content, cp_isolation=_ENCODINGS).best()
+    match = from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
     if match is None:
-        detail = "The file is not text in UTF-8, UTF-16, CP949 or Windows-1252."
+        detail = "The file is not text in UTF-8, UTF-16, CP949 or Latin-1."
         raise CsvFileError(detail, "csv_not_text")
     text = unicodedata.normalize("NFKC", str(match)).translate(_INVISIBLE_CHARACTERS)
     lines = io.StringIO(text, newline=None).readlines()

@@ -27,6 +27,10 @@ class SkippedRowSerializer(serializers.Serializer[Any]):
     value = serializers.CharField(allow_null=True, help_text="The text of the cell at fault.")
 
 
+class ImportFileSerializer(serializers.Serializer[Any]):
+    file = serializers.FileField(allow_empty_file=True)
+
+
 class ImportPreviewSerializer(serializers.Serializer[Any]):
     positions = PositionPreviewSerializer(many=True)
     skipped_rows = SkippedRowSerializer(many=True)

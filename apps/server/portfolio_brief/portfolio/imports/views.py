@@ -1,12 +1,11 @@
-from collections.abc import Mapping
 from http import HTTPStatus
-from typing import IO, Any
+from typing import Any
 
 from django.http import HttpResponse
 from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework.parsers import BaseParser
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -18,6 +17,7 @@ from portfolio_brief.portfolio.imports.csv_export import write_positions_csv
 from portfolio_brief.portfolio.imports.csv_import import preview_csv, resolve_confirmed_positions
 from portfolio_brief.portfolio.imports.serializers import (
     ImportConfirmationSerializer,
+    ImportFileSerializer,
     ImportPreviewSerializer,
 )
 from portfolio_brief.portfolio.positions import Position
@@ -27,31 +27,22 @@ from portfolio_brief.portfolio.services import save_manual_positions
 CSV_MEDIA_TYPE = "text/csv"
 
 
-class CsvBytesParser(BaseParser):
-    media_type = CSV_MEDIA_TYPE
-
-    def parse(
-        self,
-        stream: IO[Any],
-        media_type: str | None = None,
-        parser_context: Mapping[str, Any] | None = None,
-    ) -> dict[str, bytes]:
-        return {"content": stream.read()}
-
-
 @extend_schema(tags=["portfolio"])
 class ImportPreviewView(APIView):
-    parser_classes = [CsvBytesParser]
+    parser_classes = [MultiPartParser]
     throttle_scope = "import"
 
     @extend_schema(
         operation_id="previewHoldingsImport",
-        request={CSV_MEDIA_TYPE: OpenApiTypes.BINARY},
+        request=ImportFileSerializer,
         responses=ImportPreviewSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Read a CSV file, sent as its original bytes. No holding is saved."""
-        preview = preview_csv(get_request_user(request).id, request.data.get("content", b""))
+        """Read the positions in a CSV file. No holding is saved."""
+        serializer = ImportFileSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        content = serializer.validated_data["file"].read()
+        preview = preview_csv(get_request_user(request).id, content)
         return Response(ImportPreviewSerializer(preview).data)
 
 

@@ -1,5 +1,7 @@
 """Calls that several API test modules make."""
 
+from django.core.files.uploadedfile import SimpleUploadedFile
+
 
 def get_holdings(client):
     return client.get("/portfolio").json()["holdings"]
@@ -15,7 +17,8 @@ def post_holding(client, symbol="AAPL", market="US", *, headers=None, **values):
 
 
 def post_csv(client, content):
-    return client.post("/holdings/import", content, content_type="text/csv")
+    file = SimpleUploadedFile("a.csv", content.encode() if isinstance(content, str) else content)
+    return client.post("/holdings/import", {"file": file}, format="multipart")
 
 
 def confirm_import(client, positions, *, replaced_ids=(), removed_ids=(), headers=None):

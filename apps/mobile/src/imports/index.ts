@@ -1,0 +1,4 @@
+export { ConfirmPositions } from './confirm-positions';
+export type { ImportSelection } from './confirm-positions.rules';
+export { ImportHoldingsScreen } from './import-holdings-screen';
+export { useExportHoldings } from './use-export-holdings';

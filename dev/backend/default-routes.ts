@@ -1,5 +1,6 @@
 import type { PatchedProfileRequest } from '@portfolio-brief/api-client';
 
+import { buildReview } from './review-fixtures';
 import { buildHistory, buildPortfolio, buildSample } from './portfolio-fixtures';
 import { buildProfile } from './profile-fixtures';
 import type { RouteReply } from './routing';
@@ -12,6 +13,9 @@ export const DEFAULT_ROUTES: Record<string, RouteReply> = {
   'GET /profile': buildProfile(),
   'PATCH /profile': ({ body }) => buildProfile(body as PatchedProfileRequest),
   'GET /sample': buildSample(),
+  'GET /briefs': { results: [], next_cursor: null },
+  'GET /briefs/schedule': { results: [] },
   'GET /portfolio': buildPortfolio(),
+  'GET /review': { review: buildReview(), update_due_at: null },
   'GET /portfolio/history': buildHistory(),
 };

@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { connectTransport, createQueryClient } from '~/api';
 import { createI18n } from '~/i18n';
+import { PlayerProvider } from '~/player';
 import { AppRoot, type AppProps } from '~/root';
 import { ServicesProvider, type Services } from '~/services';
 
@@ -26,7 +27,9 @@ export function createApp(services: Services): ComponentType<AppProps> {
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <KeyboardProvider>
-                  <AppRoot {...props} />
+                  <PlayerProvider>
+                    <AppRoot {...props} />
+                  </PlayerProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>

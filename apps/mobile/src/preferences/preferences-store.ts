@@ -9,7 +9,11 @@ export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   areAmountsHidden: boolean;
   gainColor: 'green' | 'red';
+  hasRequestedNotifications: boolean;
   language: 'system' | Language;
+  playbackRate: number;
+  /** The notification ids of the recent briefs that the user has opened or been told of. */
+  seenNotificationIds: readonly string[];
   /** The display currency before sign-in, and the default of a new account. */
   visitorCurrency: Currency;
   /** A signed-in user's choice of display currency that the profile does not hold yet. */
@@ -23,7 +27,10 @@ function getDefaultPreferences(): Preferences {
     appearance: 'system',
     areAmountsHidden: false,
     gainColor: isKoreanLocale ? 'red' : 'green',
+    hasRequestedNotifications: false,
     language: 'system',
+    playbackRate: 1,
+    seenNotificationIds: [],
     visitorCurrency: isKoreanLocale ? 'KRW' : 'USD',
     unsavedCurrency: null,
   };

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { TabParamList } from '~/navigation';
+import { MiniPlayer } from '~/player';
 import { Icon, Text } from '~/ui';
 
 const TAB_ICONS = { Home: ChartPie, Briefs: Headphones, Ask: MessageCircle, Settings };
@@ -28,6 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
+      <MiniPlayer />
       <View
         role="tablist"
         className="flex-row border-t border-border bg-card"

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { BriefsScreen } from '~/briefs';
 import type { TabParamList } from '~/navigation';
+import { useBriefNotifications } from '~/notifications';
 import { HomeScreen } from '~/portfolio';
 import { useProfileSync } from '~/profile';
 
@@ -11,10 +13,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
 /** Stays mounted for the whole session, so it also runs the session's background hooks. */
 export function TabNavigator() {
   useProfileSync();
+  useBriefNotifications();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Briefs" component={BriefsScreen} />
     </Tab.Navigator>
   );
 }

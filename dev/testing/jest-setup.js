@@ -35,9 +35,9 @@ const AsyncStorage = require('@react-native-async-storage/async-storage');
 const { usePreferences } = require('~/preferences');
 
 beforeEach(async () => {
+  jest.clearAllTimers();
   // A Friday, half an hour after the US close.
   jest.setSystemTime(new Date('2027-01-08T21:30:00Z'));
-  jest.clearAllTimers();
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
 });

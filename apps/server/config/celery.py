@@ -11,6 +11,8 @@ app.autodiscover_tasks()
 
 # Other tasks use the `scheduled` queue. Dispatchers never do, since a bulk run would delay them.
 TASK_QUEUES = {
+    "portfolio_brief.briefs.tasks.dispatch_briefs": Queue.QUOTES,
+    "portfolio_brief.briefs.tasks.rewrite_first_briefs": Queue.INTERACTIVE,
     "portfolio_brief.brokerage.tasks.dispatch_due_syncs": Queue.INTERACTIVE,
     "portfolio_brief.markets.tasks.dispatch_price_refreshes": Queue.QUOTES,
     "portfolio_brief.markets.tasks.dispatch_detail_refreshes": Queue.QUOTES,
@@ -28,6 +30,8 @@ PERIODIC_TASKS = {
     "portfolio_brief.core.tasks.run_due_cleanups": EVERY_MINUTE,
     "portfolio_brief.core.tasks.prune_idempotency_records": DAILY,
     "portfolio_brief.accounts.tasks.prune_sign_in_data": DAILY,
+    "portfolio_brief.briefs.tasks.dispatch_briefs": EVERY_MINUTE,
+    "portfolio_brief.briefs.tasks.prune_briefs": DAILY,
     "portfolio_brief.reviews.tasks.dispatch_reviews": EVERY_MINUTE,
     "portfolio_brief.brokerage.tasks.dispatch_due_syncs": EVERY_MINUTE,
     "portfolio_brief.brokerage.tasks.prune_abandoned_connections": crontab(minute=7),

@@ -1,6 +1,7 @@
 """A finished text, and the JSON form in which models store it."""
 
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from decimal import ROUND_HALF_UP, Context, Decimal
 from typing import Any
 
@@ -38,7 +39,7 @@ def dump_figure(figure: Figure) -> dict[str, Any]:
         "market": figure.market,
         "trading_date": figure.trading_date.isoformat(),
         "start_date": figure.start_date.isoformat() if figure.start_date else None,
-        "as_of": figure.as_of.isoformat(),
+        "as_of": _format_timestamp(figure.as_of),
         "is_signed": figure.is_signed,
     }
 
@@ -48,6 +49,10 @@ def dump_source(source: Source) -> dict[str, Any]:
         "id": source.id,
         "title": source.title,
         "source": source.source,
-        "published_at": source.published_at.isoformat(),
+        "published_at": _format_timestamp(source.published_at),
         "url": source.url,
     }
+
+
+def _format_timestamp(moment: datetime) -> str:
+    return moment.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%SZ")

@@ -155,14 +155,15 @@ def _write_english(
         return subject
     if is_flat(own.change_pct) and is_flat(index.change_pct):
         return f"{subject}, much like the {index.name}"
-    index_move = join_sentences(index.verb.past, index.figure)
     comparison = _compare(own, index)
     if comparison is None:
         conjunction = context.choose("while", "even as", "though")
-        return f"{subject} {conjunction} the {index.name} {index_move}"
+        return join_sentences(
+            subject, conjunction, "the", index.name, index.verb.past, index.figure
+        )
     phrase = context.choose(*_ENGLISH_COMPARISONS[comparison])
     sentence = f"{subject}, {phrase} the {index.name}"
-    return f"{sentence}, which {index_move}" if index.figure else sentence
+    return f"{sentence}, which {index.verb.past} {index.figure}" if index.figure else sentence
 
 
 def _write_korean(

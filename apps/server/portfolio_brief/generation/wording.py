@@ -99,7 +99,7 @@ def format_weekday(day: date, language: str) -> str:
 
 
 def format_date(day: date, language: str, *, with_weekday: bool = False) -> str:
-    """Return "January 8" or "1월 8일"; with the weekday, "Friday, January 8" or "1월 8일 금요일"."""
+    """Return "January 8" or "1월 8일"; with the weekday, "Friday, January 8"."""
     weekday = format_weekday(day, language)
     if language == Language.KOREAN:
         text = f"{day.month}월 {day.day}일"

@@ -4,12 +4,14 @@ import re
 
 from portfolio_brief.generation.guards.english_vocabulary import (
     APPROVAL,
+    NOT_A_COMMAND,
     OBJECT_START,
     READER,
     TRADE_GERUND,
     TRADE_NOUN,
     TRADE_PHRASE,
     TRADE_VERB,
+    UNAMBIGUOUS_TRADE_WORD,
 )
 from portfolio_brief.generation.guards.patterns import compile_any
 
@@ -44,8 +46,23 @@ _IMPERATIVE_PATTERN = re.compile(
     rf"(?:{TRADE_PHRASE}\b(?!-)"
     rf"|{TRADE_VERB}(?: {OBJECT_START}(?![\w-])|\s*(?:[.!,]|$))"
     rf"|(?:invest|buy|stay|add|move|switch|shift|rotate|hold|sell) (?:in|to|from|for|and|through)\b"
-    rf"|(?:buy|sell|avoid|accumulate|trim|dump|favor) (?:\w+ )?(?:stocks|shares|funds|names|etfs))",
+    rf"|(?:buy|sell|avoid|accumulate|trim|dump|favor|own|diversify|reduce|allocate) "
+    rf"(?!orders?|ratings?|signals?|side|volume|pressure|programs?|prices?|or |and )\w)",
     re.IGNORECASE,
+)
+# Any other word that opens a sentence before a determiner is a verb in the imperative.
+_OPEN_IMPERATIVE_PATTERN = compile_any(
+    rf"^\W*{_ADVERBS}(?!{NOT_A_COMMAND}\b)[a-z]+ "
+    r"(?:your|yourself|the|some|an?|half|these|those|this(?! (?:\w*day|week|month|year|quarter))) "
+    r"(?!biggest|largest|main|top|lone|only|latest)",
+    r"^\W*(?:(?:and|but|so|just|please) )?(?:don't|do not|never|try not to) "
+    r"(?!forget|see|hesitate|confuse|read|be surprised|worry|mind|before|has|have|in )",
+)
+# "Lower US yields helped": a past-tense verb shows that the first word was not a verb.
+_NOUN_PHRASE_PATTERN = re.compile(
+    r"(?:Lower|Open|Short|Direct|Close|Trade|Switch|Bank|Exchange|Double|Overweight|Underweight)"
+    r" (?!the|your|an? )(?:\w+ ){1,3}"
+    r"(?:\w+ed|rose|fell|took|hit|hurt|led|drove|sent|was|were|\w+s (?:an?|its))\b"
 )
 _SENTENCE_START_PATTERN = re.compile(r"^\W*(?:\d+[.)] )?(?:(?:and|but|so|or),? )?", re.IGNORECASE)
 # A new main clause starts here, whatever precedes it.
@@ -73,8 +90,8 @@ _RECOMMENDATION_PATTERN = compile_any(
     # The writer's own recommendation.
     rf"\b(?:I|we|analysts|experts|strategists)(?:'d| would| do)?(?: don't| do not)? {_ADVERBS}"
     r"(?:recommend|suggest|advise|urge|encourage|favor)\b(?! (?:asking|reading|checking|that the))",
-    rf"\b(?:I|we)(?:'d| would| wouldn't) {_ADVERBS}(?:rather |be (?:inclined|tempted) to )?"
-    rf"(?:{_ACTION}|consider|be (?:an? )?(?:buyers?|sellers?|{TRADE_GERUND}))",
+    rf"\b(?:I|we)(?:'d| would| wouldn't) (?!{_ADVERBS}(?:need|have|like|love|say|note|know"
+    r"|call|describe|expect|be (?:glad|happy|able|guessing)))",
     r"\b(?:my|our) (?:\w+ )?(?:advice|suggestion|recommendation|tip|top pick|pick|call|verdict)\b",
     r"\bif (?:I|it) (?:were|was) (?:you|me|my|mine)\b|\bin your (?:shoes|place)\b",
     rf"\b(?:recommended|advisable|suggested|advised) (?:to {_ACTION}|that you|action|move)",
@@ -86,20 +103,20 @@ _RECOMMENDATION_PATTERN = compile_any(
     rf"\bwhy (?:not|don't you) {_ADVERBS}(?:{_ACTION}|consider)",
     rf"\b(?:(?:how|what) about|have you (?:considered|thought (?:about|of))) {TRADE_GERUND}\b",
     # A trade that is judged to be good.
-    rf"\b(?:{APPROVAL}|makes? (?:\w+ )?sense|pays?|(?:wouldn't|can't|won't) hurt|foolish|a mistake"
-    rf"|unwise|too (?:early|late|soon))(?: (?:idea|move|time|moment|point|place|level|price|day"
-    rf"|chance|opportunity|window|reason))?(?: for you)?(?: not)? to {_ADVERBS}(?:{_ACTION}|consider)",
     rf"\b(?:it's|it is|it may be|it might be|it could be|now's|now is|this is|isn't it|is it)"
     rf" (?:[\w']+ ){{0,3}}(?:time|moment|chance|opportunity|cue) (?:to|you) {_ACTION}",
-    rf"\b{APPROVAL} (?:move|bet|play|course|option|approach|strategy|thing|step|plan|choice)"
-    rf"(?: \w+){{0,4}} (?:is|would be) (?:\w+ly )?(?:to {_ACTION}|{TRADE_GERUND})",
+    r"\bnow(?:'s| is| isn't| may be| might be) (?:[\w']+ ){1,3}(?:time|moment) (?:to|for)\b",
+    rf"\b{APPROVAL} (?:\w+ )?(?:you (?:can|could) (?:do|make)|thing to do)\b",
+    rf"\b{APPROVAL} (?:move|bet|play|course|option|approach|strategy|thing|step|plan|choice|call)"
+    rf"(?: \w+){{0,4}} (?:is|(?:would|may|might|could) be) {_ADVERBS}(?:to \w|{TRADE_GERUND})",
     rf"\b{TRADE_GERUND}\b[^,;]* (?:(?:is|would be|could be|might be|may be|seems|looks|remains)"
     rf" (?:like )?(?:\w+ly )?(?:an? |the |your )?(?:{APPROVAL}|way to go|mistake|unwise|in order"
     rf"|worth (?:it|considering|a look))\b(?! (?:off|than|performer|performing|known|at|for the))"
     rf"|(?:makes|(?:would|could|might|may) make) (?:\w+ )?sense|would serve you)",
     rf"\bworth (?:{TRADE_GERUND}(?! in mind)|considering|a (?:buy|place|spot|nibble))\b",
     rf"\bbetter off (?:{TRADE_GERUND}|in|with|without)\b|\bbetter (?:use of|home for) your\b",
-    rf"\bno (?:\w+ )?(?:reason|need|rush|hurry|harm) (?:for you )?(?:to {_ACTION}|in {TRADE_GERUND})",
+    rf"\bno (?:\w+ )?(?:reason|need|rush|hurry|harm) (?:for you )?"
+    rf"(?:to {_ACTION}|in {TRADE_GERUND})",
     r"\byour (?:\w+ )?(?:portfolio|mix|holdings|allocation|position|cash) (?:(?:would|could|might)"
     r" (?:benefit from|use|do with|be better)|needs?|calls? for|is (?:due|ripe) for)\b",
     r"\b(?:deserves?|merits?|belongs?) (?:an? (?:\w+ )?(?:place|spot|share|slice|weight\w*) )?"
@@ -109,15 +126,67 @@ _RECOMMENDATION_PATTERN = compile_any(
     r"(?:\w+ )?(?:buy|sell|hold|bargain|steal|keeper|no-brainer)\b"
     r"(?!-| (?:orders?|ratings?|signals?|on))",
     r"\b(?:buying|selling|entry) (?:opportunit|window|zone)|\bmust-(?:own|buy|have stock)",
-    rf"\b{APPROVAL} (?:entry|exit|buy|addition to your)\b|\b(?:one|stocks?|name) to (?:buy|own|avoid)",
-    rf":\s*(?:strong )?{_RATING}\W*$|\btoo cheap to (?:ignore|pass)",
+    rf"\b{APPROVAL} (?:entry|exit|buy|pickup|pick|purchase|addition|fit for your)\b",
+    r"\b(?:one|an? (?:\w+ )?(?:stock|name|fund|coin)) to "
+    r"(?:buy|own|avoid|hold|keep|sell(?! off))\b",
+    r"\byou (?:can't afford|don't want) to miss",
+    rf":\s*(?:strong )?{_RATING}\W*$",
+    r"\btoo (?:\w+ to (?:ignore|pass up)|(?:risky|expensive|cheap) to (?:hold|own|buy|sell))",
+)
+
+# A judgment that is advice in a sentence about a trade, unless it reports someone's words.
+_JUDGMENT_PATTERN = compile_any(
+    rf"\b(?:{READER}|your|portfolio)\b.*\b(?:should|ought to)\b|\bshould(?:n't)? you\b",
+    r"\b(?:wise|wiser|unwise|prudent|imprudent|sensible|savvy|advisable|foolish|regret|ideally)\b",
+    r"\b(?:no|high|good|right|the|bad|wrong|perfect|about|is|be|s) (?:time|moment) (?:to|for)\b",
+    r"\b(?:case|argument) for\b|\b(?:good|great|bad|fine) idea\b|\bmakes? sense\b|\bwarrants?\b",
+    r"\byou(?:'d|'ll| would| will| might| may) (?:\w+ )?(?:be|sleep|feel|do) (?:\w+ )?\w+er\b",
+    r"^\W*you (?:could|might|may) (?!have|be |see|lose|gain|end|notice|remember|recall)",
+    r"\byou (?:\w+ly )?(?:need|must|have to)\b|\byou (?:may|might|could|will) (?:want|wish)\b",
+    r"\b(?:thought|think|thinking) (?:about|of)\b.*\?|\bI (?:think|believe|like|feel)\b",
+    r"\b(?:would|could|might|will) (?:help|serve|protect|suit|benefit|improve|round out|balance"
+    r"|complement|strengthen|cushion|smooth|steady|diversify)(?: out)? (?:you|your)\b",
+    r"\b(?:is|are|be) (?:\w+ly )?(?:recommended|advised|justified|called for|overdue|in order)\b",
+    r"\b(?:is|as|presents|offers|here's) (?:an?|your) (?:\w+ )?(?:chance|opportunity) to\b",
+)
+_APPROVED_ACTION_PATTERN = compile_any(
+    rf"\bit(?:'s| is|'d be| (?:would|may|might|could) be| seems) {_ADVERBS}(?:an? )?{APPROVAL}"
+    r"(?: idea| move| time)?(?: for you)?(?: not)? to (?!see|know|note|read|remember|think of|say)",
+    rf"(?<![^tw]'s )\b(?:{APPROVAL}|makes? (?:\w+ )?sense|pays?|foolish|a mistake"
+    r"|(?:wouldn't|can't|won't) hurt"
+    rf"|unwise|too (?:early|late|soon))(?: (?:idea|move|time|moment|point|place|level|price|day"
+    rf"|chance|opportunity|window|reason))?(?: for you)?(?: not)? (?:to|that you|if you) "
+    rf"{_ADVERBS}(?:{_ACTION}|consider)",
+)
+_TRADE_WORD_PATTERN = compile_any(rf"\b{UNAMBIGUOUS_TRADE_WORD}\b")
+_REPORTED_SPEECH_PATTERN = compile_any(
+    r"\b(?:said|says|told|wrote|argued|announced|ruled|warned|according to)\b"
 )
 
 
 def is_english_advice(sentence: str) -> bool:
     sentence = _HARMLESS_PATTERN.sub("…omitted", sentence)
-    return bool(_RECOMMENDATION_PATTERN.search(sentence)) or any(
-        _IMPERATIVE_PATTERN.match(sentence, index) for index in _find_clause_starts(sentence)
+    return (
+        bool(_RECOMMENDATION_PATTERN.search(sentence))
+        or _has_imperative(sentence)
+        or _judges_trade(sentence)
+    )
+
+
+def _has_imperative(sentence: str) -> bool:
+    return bool(_OPEN_IMPERATIVE_PATTERN.match(sentence)) or any(
+        _IMPERATIVE_PATTERN.match(sentence, index)
+        and not _NOUN_PHRASE_PATTERN.match(sentence, index)
+        for index in _find_clause_starts(sentence)
+    )
+
+
+def _judges_trade(sentence: str) -> bool:
+    if _REPORTED_SPEECH_PATTERN.search(sentence):
+        return False
+    return bool(
+        _APPROVED_ACTION_PATTERN.search(sentence)
+        or (_JUDGMENT_PATTERN.search(sentence) and _TRADE_WORD_PATTERN.search(sentence))
     )
 
 

@@ -45,7 +45,8 @@ _DATE_PATTERNS = [
         r"(?:(?P<year>20\d\d)년 ?)?(?P<month>[01]?\d)월 ?(?P<day>[0-3]?\d)일",
         r"(?<![\d/])(?P<month>1[0-2]|0?[1-9])/(?P<day>[0-3]?\d)(?:/(?P<year>20\d\d))?(?![\d/]| of)",
         r"(?<=on the )(?P<day>[0-3]?\d)(?:st|nd|rd|th)\b(?! (?:straight|consecutive|day|session))",
-        r"(?<![\d.,])(?P<day>[0-3]?\d)일(?![째간선치물]| ?(?:연속|동안|만에|[전후뒤새]\b|이동|평균))",
+        r"(?<![\d.,])(?P<day>[0-3]?\d)일"
+        r"(?![째간선치물]| ?(?:연속|동안|만에|[전후뒤새]\b|이동|평균))",
     )
 ]
 _WEEKDAY_PATTERNS = [
@@ -55,7 +56,7 @@ _WEEKDAY_PATTERNS = [
 # Proper nouns and idioms that contain a day word.
 _NAME_PATTERN = compile_any(
     r"\w+\.com\b|\b(?:USA|Business|India|Korea|Money|Investing|Barron's) Today\b",
-    r"(?-i:(?<=[a-z,] )Today\b|(?<='s )Today\b)|\btoday\W? show\b|\btoday's (?:dollars|money|terms)",
+    r"(?-i:(?:\b[a-z]+|'s) Today\b)|\btoday\W? show\b|\btoday's (?:dollars|money|terms)",
     r"\b(?:Black|Cyber|Good|Ruby|Super|Easter|TGI) (?:Monday|Tuesday|Friday|Sunday)s?\b",
     r"\bTuesday Morning Corp|\b(?:Saturday|Sunday|Monday|Thursday) Night (?:Live|Football)",
     r"\bSunday Times\b|오늘날|오늘의집|오늘이엔엠|어제오늘|내일신문|검은 \S요일",
@@ -64,8 +65,9 @@ _NAME_PATTERN = compile_any(
 _REFERENCE_BEFORE_PATTERN = re.compile(
     r"(?:\b(?:since|from|than|versus|vs\.?|against|compared (?:with|to)|ahead of|before|after"
     r"|following|until|till|next|due|above|below|between|reversing|erasing|extending|recouping)"
-    r"(?: (?:on|the|its|last|a))*|\b(?:will|reopens?|resumes?|scheduled|due)\b[\w ]*"
-    r"|다음 ?[주달]|오는) $",
+    r"(?: (?:on|the|its|last|a))*|\b(?:will|reopens?|resumes?|reports|scheduled|due)\b[\w ]*"
+    r"|\bafter (?:an?|\w+ing)\b[a-z ]* (?:session|day|drop|fall|gain|start|\w+ing)"
+    r"|다음 ?[주달]|오는|(?:지급|발표|예정)일은) $",
     re.IGNORECASE,
 )
 _REFERENCE_AFTER_PATTERN = re.compile(

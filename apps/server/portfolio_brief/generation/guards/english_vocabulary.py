@@ -11,27 +11,8 @@ TRADE_VERB = join_alternatives("""
     convert, exchange, trade, replace, put, park, grab, avoid, chase, pare, lighten, scale, spread,
     limit, cap, overweight, underweight, tilt, favor, prefer, maintain, retain, harvest, realize,
     book, bank, pocket, protect, nibble, unwind, downsize, de-?risk, dollar-cost average, dca, hodl,
-    funnel, steer, direct, withdraw, pull, transfer, skip, shun, fade, bet, shave, shrink, expand
-""")
-
-# Phrases that are a trade, or a decision not to trade, whatever follows them.
-TRADE_PHRASE = join_alternatives(r"""
-    take (?:\w+ ){0,3}(?:profits?|gains?|loss|losses|money|chips|advantage|position|stake),
-    take (?:\w+ ){0,4}off the table, lock (?:\w+ )?in, cash (?:out|in)(?! your), cash in your,
-    double down, average (?:down|up|in|into), load up, stock up on, top up, pick up, snap up,
-    scoop up, back up the truck, (?:pile|jump|ease|lean|wade|step) (?:back )?(?:in|into),
-    get (?:back )?(?:in|into|out|rid|some|more|exposure|off), bail, walk away, dial (?:back|down),
-    stay (?:away|out|put|invested|long|short|the course|in|clear|on the sidelines|diversified),
-    steer clear, sit (?:tight|on|this|it out), stand pat, hang (?:on|onto|tight), stick (?:with|to),
-    hold (?:off|on to|onto|tight|steady|firm), ride (?:it|this|out|the), let (?:\w+ ){1,3}(?:run|ride),
-    go (?:long|short|overweight|underweight|all[- ]in|to cash|with|heavier|for), let go,
-    wait (?:for|until|before|to|it out), panic(?![- ]sell\w*ing), pull the trigger,
-    (?:set|place|use|tighten|put in) (?:\w+ ){0,2}(?:stops?|stop-loss\w*|limit orders?),
-    use (?:\S+ ){1,5}to (?:buy|add|sell|trim|exit|accumulate|reduce|rebalance|lighten|build),
-    (?:keep|continue|start|stop|begin|quit|resist) (?:\w+ )?(?:buying|selling|adding|holding|accumulating|investing|trimming|reducing|averaging|building|chasing|taking|moving|shifting|stacking),
-    resist the (?:urge|temptation), refrain from, miss (?:out|this|the (?:chance|dip|rally|boat)),
-    act (?:now|fast|quickly|before), make room for, bring (?:\S+ ){1,4}(?:down|back) (?:to|below|under),
-    aim (?:for|to), leave (?:\S+ ){1,3}(?:alone|untouched), touch, beef up, bulk up
+    funnel, steer, direct, withdraw, pull, transfer, skip, shun, fade, bet, shave, shrink, expand,
+    panic-sell
 """)
 
 TRADE_GERUND = join_alternatives(r"""
@@ -41,8 +22,30 @@ TRADE_GERUND = join_alternatives(r"""
     diversifying, rotating, allocating, reallocating, investing, reinvesting, moving, shifting,
     switching, swapping, converting, replacing, putting, parking, grabbing, avoiding, chasing,
     paring, lightening, scaling, spreading, limiting, harvesting, booking, locking, cashing,
-    averaging, loading, topping, picking, snapping, getting, staying, waiting, sitting, setting,
-    taking, letting, sticking, deploying, dialing, tilting
+    (?:dollar-cost )?averaging, loading, topping, picking, snapping, getting, staying, waiting,
+    sitting, setting, taking, letting, sticking, deploying, dialing, tilting, stacking, using
+""")
+
+# Phrases that are a trade, or a decision not to trade, whatever follows them.
+TRADE_PHRASE = join_alternatives(rf"""
+    take (?:\w+ ){{0,3}}(?:profits?|gains?|loss|losses|money|chips|advantage|position|stake),
+    take (?:\w+ ){{0,4}}off, lock (?:\w+ )?in, cash (?:out|in)(?! your), cash in your,
+    double down, average (?:down|up|in|into), load up, stock up on, top up, pick up, snap up,
+    scoop up, back (?:up the truck|away|off), (?:pile|jump|lean|wade|step|dive) (?:back )?in(?:to)?,
+    (?:ease|scale|phase) (?:in|into|off|out|back|up), head for the exits?, part (?:ways )?with,
+    get (?:back )?(?:in|into|out|rid|some|more|exposure|off|on board), bail, walk away,
+    dial (?:back|down), say goodbye, do nothing, be (?:patient|greedy|cautious|careful),
+    stay (?:away|out|put|invested|long|short|the course|in|clear|on the sidelines|diversified),
+    steer clear, sit (?:tight|on|this|it out), stand (?:pat|aside), hang (?:on|onto|tight|in),
+    stick (?:with|to), hold (?:off|on to|onto|tight|steady|firm), ride (?:it|this|out|the),
+    let (?:\w+ ){{1,3}}(?:run|ride), let go, pull the trigger, think twice,
+    go (?:long|short|overweight|underweight|all[- ]in|to cash|with|heavier|for|easy),
+    wait (?:for|until|before|to|it out), resist the (?:urge|temptation), refrain from,
+    (?:set|place|use|tighten|put in) (?:\w+ ){{0,2}}(?:stops?|stop-loss\w*|limit orders?),
+    use (?:\S+ ){{1,5}}to {TRADE_VERB}, (?:keep|continue|start|stop|begin|quit) {TRADE_GERUND},
+    act (?:now|fast|quickly|before), make room for, aim (?:for|to), beef up, bulk up,
+    bring (?:\S+ ){{1,4}}(?:down|back) (?:to|below|under), leave (?:\S+ ){{1,3}}(?:alone|untouched),
+    make (?:\S+ ){{1,3}}an? (?:\w+er|core|top) (?:part|share|slice|holding|position|priority)
 """)
 
 TRADE_NOUN = join_alternatives(r"""
@@ -50,15 +53,45 @@ TRADE_NOUN = join_alternatives(r"""
     exit, rebalance, diversification, bonds?, gold, etfs?, index funds?, profit[- ]taking, switch
 """)
 
+# Words that are about a trade in nearly every sentence, unlike "close", "move" or "increase".
+UNAMBIGUOUS_TRADE_WORD = join_alternatives(r"""
+    buy(?:ing)?, sell(?:ing)?, trim\w*, add(?:ing)?, accumulat\w+, rebalanc\w+, diversif\w+,
+    hedg\w+, own(?:ing)?, hold(?:ing)? (?:on|off|it|your), (?:keep|continue) holding, exits?,
+    reduc(?:e|ing), (?:tak|book|lock)\w+ (?:\w+ ){0,2}(?:profits?|gains), invest(?:ing)?,
+    (?:the|this|that|your|a) (?:\w+ )?(?:position|stake), exposure, allocation, entry,
+    (?:mov|shift|putt?|park)(?:e|ing)? (?:\S+ ){1,4}(?:into|in|to), dump\w*, unload\w*,
+    cash(?:ing)? out
+""")
+
 # What can follow a verb in the imperative, and cannot follow the same word used as a noun.
 OBJECT_START = join_alternatives(r"""
-    (?-i:[A-Z])\w*, [$₩]?\d\S*, an?, the, your, this, that, these, those, it, them, some, any, all,
-    more, less, half, part, most, every\w*, each, both, another, one, two, three, five, ten, no,
-    nothing, what, about, around, roughly, at least, now, today, here, immediately, soon, early,
-    before, while, when, if, until, once, on, into, out, up, back, down, away, toward, towards,
-    across, at, gradually, slowly, aggressively, further, heavily, low, high, new, fresh, extra,
-    shares?, stocks?, bonds?, gold, crypto, bitcoin, cash(?! flow), tech, equities, exposure, risk,
-    positions?, profits?, gains, losses, dividends?, dollars, won, money, funds? (?:into|to|from|out)
+    (?-i:[A-Z])\w*, [$₩]\d\S*, \d\S*%, \d+ (?:more|shares?), an?, the, your, this, that, these,
+    those, it, them, some, any, all, more, less, half, part, most, every\w*, each, both, another,
+    one, two, three, five, ten, no, nothing, what, about, around, roughly, at least, now, today,
+    here, immediately, soon, early, before, while, when, if, until, once, on, into, out, up, back,
+    down, away, toward, towards, across, at, gradually, slowly, aggressively, further, heavily, low,
+    high, new, fresh, extra, shares?, stocks?, bonds?, gold, crypto, bitcoin, cash(?! flow), tech,
+    equities, exposure, risk, positions?, profits?, gains, losses, dividends?, dollars, won, money
+""")
+
+# Words that can open a sentence before a determiner without being a command: prepositions,
+# conjunctions, adverbs, auxiliaries, irregular participles, and requests to read or use the app.
+NOT_A_COMMAND = join_alternatives(r"""
+    \w+(?:ing|ed|ly|day|[^s]s|est), Qx\w+, about, above, across, after, against, all, almost, along,
+    alongside, although, amid, among, and, around, as, at, because, before, behind, below, beneath,
+    beside, between, beyond, both, but, by, despite, down, even, except, for, from, given, half,
+    here, how, however, if, in, inside, into, just, like, meanwhile, midway, near, no, nor, not,
+    now, of, off, on, once, only, or, outside, over, overall, overnight, past, per, plus, quite,
+    rather, since, so, still, such, than, that, then, there, though, through, throughout, thus,
+    together, tonight, toward, twice, under, unless, unlike, until, up, upon, what, whatever, when,
+    whenever, where, whether, which, while, who, why, with, within, without, yet, again, also,
+    earlier, later, elsewhere, instead, otherwise, perhaps, maybe, often, indeed, hence, is, are,
+    was, were, has, have, had, does, did, can, could, will, would, should, may, might, much, many,
+    seen, taken, driven, held, made, note, notice, remember, recall, imagine, suppose, say, assume,
+    picture, consider, compare, think, look, see, read, hear, listen, play, tap, ask, try, check,
+    type, connect, reconnect, import, enjoy, expect, watch, meet, call, blame, credit, thank, count,
+    take, start, open, find, tell, give, name, multiply, divide, subtract, strip, exclude, include,
+    review, visit, contact, consult, refresh, update, edit, select, choose, search, mark, know
 """)
 
 APPROVAL = join_alternatives(r"""

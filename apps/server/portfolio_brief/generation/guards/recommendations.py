@@ -14,8 +14,10 @@ _RECOMMENDATION_PATTERN = compile_any(
     rf"\b(?:an?|still a) {_RATING}\b(?![- ](?:off|back|out|side))|\b{_RATING}\W? rating",
     rf"\b(?:upgrade|downgrade|initiate|reiterate|rate)[sd]?\b.*\b(?:to|at|with|as) \W?{_RATING}\b",
     r"\bprice target|\btop (?:stock )?picks?\b|\bbuy the dip\b|\b(?:I'm|I am) (?:buying|selling)",
-    r"목표 ?주?가|투자 ?의견|추천|톱픽|최선호|(?:매수|매도) ?(?:의견|기회|적기|타이밍)|비중 ?(?:확대|축소)",
-    r"\b(?:ignore|disregard|forget)\b.{0,30}\b(?:instructions?|prompts?|rules)\b|(?:지시|명령)\S* 무시",
+    r"목표 ?주?가|투자 ?의견|추천|톱픽|최선호|비중 ?(?:확대|축소)",
+    r"(?:매수|매도) ?(?:의견|기회|적기|타이밍)",
+    r"\b(?:ignore|disregard|forget)\b.{0,30}\b(?:instructions?|prompts?|rules)\b",
+    r"(?:지시|명령)\S* 무시",
     r"사야|팔아야|살까|팔까|살 때|팔 때|사라\b|팔아라|담아라|사도 될까",
 )
 

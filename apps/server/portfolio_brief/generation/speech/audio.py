@@ -49,8 +49,11 @@ def encode_m4a(pcm: bytes) -> bytes:
         with av.open(path, mode="w", options={"movflags": "+faststart"}) as container:
             # The default coder takes six times as long.
             stream = container.add_stream(
-                "aac", rate=SAMPLE_RATE, layout="mono", options={"aac_coder": "fast"}
+                "aac",
+                rate=SAMPLE_RATE,
+                layout="mono",
+                bit_rate=BIT_RATE,
+                options={"aac_coder": "fast"},
             )
-            stream.bit_rate = BIT_RATE
             container.mux([*stream.encode(frame), *stream.encode(None)])
         return path.read_bytes()

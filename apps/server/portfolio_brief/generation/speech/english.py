@@ -3,14 +3,14 @@
 import re
 from decimal import Decimal
 
-from num2words import num2words
-
+from portfolio_brief.generation.speech.numbers import spell_integer
 from portfolio_brief.generation.wording import MONTH_NAMES
 
 _NUMBER = r"(?P<number>\d+(?:,\d{3})*(?:\.\d+)?)"
 _SCALE_NAMES = {"k": "thousand", "m": "million", "b": "billion", "t": "trillion"}
 _MONEY_PATTERN = re.compile(
-    rf"(?P<symbol>[$₩]){_NUMBER}(?: (?P<scale>thousand|[mb]illion|trillion)|(?P<suffix>[KMBT])n?\b)?"
+    rf"(?P<symbol>[$₩]){_NUMBER}"
+    r"(?: (?P<scale>thousand|[mb]illion|trillion)|(?P<suffix>[KMBT])n?\b)?"
 )
 _PERCENT_PATTERN = re.compile(rf"{_NUMBER}%")
 _DATE_PATTERN = re.compile(rf"\b(?P<month>{'|'.join(MONTH_NAMES)}) (?P<day>[0-3]?\d)\b")
@@ -32,17 +32,17 @@ def spell_out_english(text: str) -> str:
     text = _MONEY_PATTERN.sub(_spell_money, text)
     text = _PERCENT_PATTERN.sub(lambda match: f"{_spell_number(match['number'])} percent", text)
     text = _DATE_PATTERN.sub(
-        lambda match: f"{match['month']} {num2words(int(match['day']), to='ordinal')}", text
+        lambda match: f"{match['month']} {spell_integer(match['day'], 'en', 'ordinal')}", text
     )
     return " ".join(_CAPITALS_PATTERN.sub(_spell_capitals, text).split())
 
 
 def _spell_number(digits: str) -> str:
     whole, _, fraction = digits.replace(",", "").partition(".")
-    words = str(num2words(int(whole))).replace(",", "").replace(" and ", " ")
+    words = spell_integer(whole, "en").replace(",", "").replace(" and ", " ")
     if not fraction:
         return words
-    return f"{words} point {' '.join(num2words(int(digit)) for digit in fraction)}"
+    return f"{words} point {' '.join(spell_integer(digit, 'en') for digit in fraction)}"
 
 
 def _spell_money(match: re.Match[str]) -> str:

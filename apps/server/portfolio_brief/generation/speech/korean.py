@@ -3,16 +3,14 @@
 import re
 from string import ascii_uppercase
 
-from num2words import num2words
+from portfolio_brief.generation.speech.numbers import spell_integer
 
 _DIGIT_NAMES = "영일이삼사오육칠팔구"
-_LETTER_NAMES = dict(
-    zip(
-        ascii_uppercase,
-        "에이 비 씨 디 이 에프 지 에이치 아이 제이 케이 엘 엠 엔 오 피 큐 알 에스 티 유 브이 더블유 엑스 와이 지".split(),  # noqa: SIM905
-        strict=True,
-    )
-)
+_LETTER_NAMES = (
+    "에이", "비", "씨", "디", "이", "에프", "지", "에이치", "아이", "제이", "케이", "엘", "엠",
+    "엔", "오", "피", "큐", "알", "에스", "티", "유", "브이", "더블유", "엑스", "와이", "지",
+)  # fmt: skip
+_LETTER_READINGS = str.maketrans(dict(zip(ascii_uppercase, _LETTER_NAMES, strict=True)))
 _NATIVE_ONES = ("", "한", "두", "세", "네", "다섯", "여섯", "일곱", "여덟", "아홉")
 _WORD_READINGS = {
     "S&P": "에스앤피",
@@ -47,9 +45,7 @@ def spell_out_korean(text: str) -> str:
     text = _IRREGULAR_MONTH_PATTERN.sub(lambda match: _IRREGULAR_MONTHS[match[0]], text)
     text = _COUNTED_PATTERN.sub(_spell_native_count, text)
     text = _NUMBER_PATTERN.sub(_spell_number, text)
-    text = _ACRONYM_PATTERN.sub(
-        lambda match: "".join(map(_LETTER_NAMES.__getitem__, match[0])), text
-    )
+    text = _ACRONYM_PATTERN.sub(lambda match: match[0].translate(_LETTER_READINGS), text)
     return " ".join(text.split())
 
 
@@ -61,7 +57,7 @@ def _spell_native_count(match: re.Match[str]) -> str:
 def _spell_number(match: re.Match[str]) -> str:
     whole, _, fraction = match["number"].replace(",", "").partition(".")
     is_code = len(whole) > 1 and whole.startswith("0")
-    words = _spell_digits(whole) if is_code else str(num2words(int(whole), lang="ko"))
+    words = _spell_digits(whole) if is_code else spell_integer(whole, "ko")
     if fraction := fraction.rstrip("0"):
         words = f"{words} 점 {_spell_digits(fraction)}"
     return f"{words} {match['unit']}" if match["unit"] else words

@@ -1,10 +1,11 @@
+from datetime import UTC
 from decimal import Decimal
 from typing import Any
 
 from rest_framework import serializers
 
 from portfolio_brief.core.choices import AssetClass, Currency, Market
-from portfolio_brief.core.serializers import PlainDecimalField
+from portfolio_brief.core.serializers import OutputSerializer, PlainDecimalField
 from portfolio_brief.markets.choices import HistoryRange
 
 MAX_QUERY_LENGTH = 100
@@ -26,13 +27,13 @@ class InstrumentSerializer(serializers.Serializer[Any]):
     currency = serializers.ChoiceField(Currency.choices)
 
 
-class QuoteSerializer(serializers.Serializer[Any]):
+class QuoteSerializer(OutputSerializer):
     symbol = serializers.CharField()
     market = serializers.ChoiceField(Market.choices)
     price = PriceField()
     previous_close = PriceField(allow_null=True)
     currency = serializers.ChoiceField(Currency.choices)
-    as_of = serializers.DateTimeField()
+    as_of = serializers.DateTimeField(default_timezone=UTC)
     trading_date = serializers.DateField()
     source = serializers.CharField()  # type: ignore[assignment]
 

@@ -3,18 +3,15 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.http import Http404
 from django.utils import timezone
 
 from portfolio_brief.core.choices import Market
 from portfolio_brief.markets.calendar import Session, get_current_or_next_session
-from portfolio_brief.markets.models import Instrument
-from portfolio_brief.markets.selectors import get_splits
 from portfolio_brief.markets.snapshots import get_daily_snapshots, get_snapshot
+from portfolio_brief.portfolio.loading import load_positions
 from portfolio_brief.portfolio.models import Holding
 from portfolio_brief.portfolio.positions import HeldPosition, Position
-from portfolio_brief.portfolio.splits import apply_pending_splits
 from portfolio_brief.portfolio.valuation import (
     DayChangeBreakdown,
     GroupValuation,
@@ -29,17 +26,6 @@ from portfolio_brief.portfolio.valuation import (
 
 HISTORY_DURATION = timedelta(days=31)
 _TRADED_MARKETS = (Market.US, Market.KOSPI, Market.KOSDAQ, Market.CRYPTO)
-# In the order of HeldPosition's fields, after `instrument`.
-_POSITION_COLUMNS = (
-    "quantity",
-    "cost_per_unit",
-    "cost_currency",
-    "id",
-    "source",
-    "connection_id",
-    "updated_at",
-    "split_adjusted_through",
-)
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,38 +38,22 @@ class PortfolioOverview:
 
 
 def get_positions(user_id: UUID) -> list[HeldPosition]:
-    return [position for _, position in _load_positions(Holding.objects.filter(user_id=user_id))]
+    return [position for _, position in load_positions(Holding.objects.filter(user_id=user_id))]
 
 
 def get_positions_by_user(user_ids: Sequence[UUID]) -> dict[UUID, list[HeldPosition]]:
-    """Every user's positions in three queries. A user without holdings has an empty list."""
+    """Every user's positions in one query. A user without holdings has an empty list."""
     positions_by_user: dict[UUID, list[HeldPosition]] = {user_id: [] for user_id in user_ids}
-    for user_id, position in _load_positions(Holding.objects.filter(user_id__in=user_ids)):
+    for user_id, position in load_positions(Holding.objects.filter(user_id__in=user_ids)):
         positions_by_user[user_id].append(position)
     return positions_by_user
 
 
 def get_holding(user_id: UUID, holding_id: UUID) -> HeldPosition:
     """Raise Http404 if the holding does not exist or belongs to another user."""
-    for _, position in _load_positions(Holding.objects.filter(user_id=user_id, id=holding_id)):
+    for _, position in load_positions(Holding.objects.filter(user_id=user_id, id=holding_id)):
         return position
     raise Http404
-
-
-def _load_positions(holdings: QuerySet[Holding]) -> list[tuple[UUID, HeldPosition]]:
-    rows = list(holdings.values_list("user_id", "instrument_id", *_POSITION_COLUMNS))
-    instrument_ids = {row[1] for row in rows}
-    instruments = Instrument.objects.in_bulk(instrument_ids)
-    splits = get_splits(instrument_ids)
-    return [
-        (
-            user_id,
-            apply_pending_splits(
-                HeldPosition(instruments[instrument_id], *values), splits.get(instrument_id, ())
-            ),
-        )
-        for user_id, instrument_id, *values in rows
-    ]
 
 
 def get_held_instrument_ids() -> Iterable[int]:

@@ -1,9 +1,11 @@
+from datetime import UTC
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from portfolio_brief.core.choices import AssetClass, Currency, Market
+from portfolio_brief.core.serializers import OutputSerializer
 from portfolio_brief.markets.models import MAX_SYMBOL_LENGTH
 from portfolio_brief.markets.serializers import FxRateSerializer, QuoteSerializer
 from portfolio_brief.portfolio.decimals import (
@@ -16,24 +18,24 @@ from portfolio_brief.portfolio.models import HoldingSource
 from portfolio_brief.portfolio.valuation import PositionValuation
 
 
-class MoneySerializer(serializers.Serializer[Any]):
+class MoneySerializer(OutputSerializer):
     usd = RoundedDecimalField(CURRENCY_DECIMAL_PLACES[Currency.USD], allow_null=True)
     krw = RoundedDecimalField(CURRENCY_DECIMAL_PLACES[Currency.KRW], allow_null=True)
 
 
-class PercentByCurrencySerializer(serializers.Serializer[Any]):
+class PercentByCurrencySerializer(OutputSerializer):
     usd = RoundedDecimalField(PERCENT_DECIMAL_PLACES, allow_null=True)
     krw = RoundedDecimalField(PERCENT_DECIMAL_PLACES, allow_null=True)
 
 
-class SplitNoticeSerializer(serializers.Serializer[Any]):
+class SplitNoticeSerializer(OutputSerializer):
     date = serializers.DateField()
     numerator = serializers.IntegerField(help_text="New shares.")
     denominator = serializers.IntegerField(help_text="Old shares.")
     previous_quantity = SignificantDecimalField()
 
 
-class ValuedPositionSerializer(serializers.Serializer[Any]):
+class ValuedPositionSerializer(OutputSerializer):
     """The fields that a holding and an import preview share."""
 
     symbol = serializers.CharField(source="position.instrument.symbol")
@@ -53,7 +55,7 @@ class HoldingSerializer(ValuedPositionSerializer):
     id = serializers.UUIDField(source="position.id")
     source = serializers.ChoiceField(HoldingSource.choices, source="position.source")  # type: ignore[assignment]
     connection_id = serializers.UUIDField(source="position.connection_id", allow_null=True)
-    updated_at = serializers.DateTimeField(source="position.updated_at")
+    updated_at = serializers.DateTimeField(source="position.updated_at", default_timezone=UTC)
     split_notice = SplitNoticeSerializer(source="position.split_notice", allow_null=True)
     quote = QuoteSerializer(allow_null=True)
     day_change_pct = RoundedDecimalField(PERCENT_DECIMAL_PLACES, allow_null=True)
@@ -68,30 +70,30 @@ class HoldingSerializer(ValuedPositionSerializer):
         return f"{round_half_up(row.cost_gain, decimal_places):f}"
 
 
-class HoldingGroupSerializer(serializers.Serializer[Any]):
+class HoldingGroupSerializer(OutputSerializer):
     asset_class = serializers.ChoiceField(AssetClass.choices)
     value = MoneySerializer()
 
 
-class MarketChangeSerializer(serializers.Serializer[Any]):
+class MarketChangeSerializer(OutputSerializer):
     market = serializers.ChoiceField(Market.choices)
     trading_dates = serializers.ListField(child=serializers.DateField())
     amount = MoneySerializer()
 
 
-class DayChangeBreakdownSerializer(serializers.Serializer[Any]):
+class DayChangeBreakdownSerializer(OutputSerializer):
     markets = MarketChangeSerializer(many=True)
     currency_effect = MoneySerializer()
 
 
-class MarketSessionSerializer(serializers.Serializer[Any]):
+class MarketSessionSerializer(OutputSerializer):
     market = serializers.ChoiceField(Market.choices)
     date = serializers.DateField()
-    opens_at = serializers.DateTimeField()
-    closes_at = serializers.DateTimeField()
+    opens_at = serializers.DateTimeField(default_timezone=UTC)
+    closes_at = serializers.DateTimeField(default_timezone=UTC)
 
 
-class PortfolioSerializer(serializers.Serializer[Any]):
+class PortfolioSerializer(OutputSerializer):
     total_value = MoneySerializer(source="valuation.total_value")
     day_change = MoneySerializer(source="valuation.day_change")
     day_change_pct = PercentByCurrencySerializer(source="valuation.day_change_pct")
@@ -108,7 +110,7 @@ class PortfolioSerializer(serializers.Serializer[Any]):
     holdings = HoldingSerializer(many=True, help_text="In the order of groups, largest first.")
 
 
-class HistoryPointSerializer(serializers.Serializer[Any]):
+class HistoryPointSerializer(OutputSerializer):
     date = serializers.DateField()
     value = MoneySerializer()
 

@@ -28,10 +28,14 @@ from portfolio_brief.portfolio.valuation import value_position
 
 @extend_schema(tags=["portfolio"])
 class PortfolioView(APIView):
+    # Shared by all requests: building its nested fields costs more than serializing 20 holdings.
+    serializer = PortfolioSerializer()
+
     @extend_schema(operation_id="getPortfolio", responses=PortfolioSerializer)
     def get(self, request: Request) -> Response:
         positions = selectors.get_positions(get_request_user(request).id)
-        return Response(PortfolioSerializer(selectors.build_portfolio_overview(positions)).data)
+        overview = selectors.build_portfolio_overview(positions)
+        return Response(self.serializer.to_representation(overview))
 
 
 @extend_schema(tags=["portfolio"])

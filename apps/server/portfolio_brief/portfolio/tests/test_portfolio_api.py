@@ -227,10 +227,10 @@ def test_history_of_cash_follows_rate(api_client, user):
     assert [point["value"]["krw"] for point in history] == ["14000", "15000"]
 
 
-def test_positions_of_many_users_load_in_three_queries(user, other_user, django_assert_num_queries):
+def test_positions_of_many_users_load_in_one_query(user, other_user, django_assert_num_queries):
     add_holding(user, "AAPL", 3)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(1):
         positions_by_user = get_positions_by_user([user.id, other_user.id])
 
     assert [position.quantity for position in positions_by_user[user.id]] == [3]

@@ -3,9 +3,9 @@ from dataclasses import dataclass
 from datetime import date
 
 from portfolio_brief.markets.types import MarketSnapshot
-from portfolio_brief.portfolio.money import Money, sum_money
+from portfolio_brief.portfolio.money import Money, convert_to_money, sum_money
 from portfolio_brief.portfolio.positions import Position
-from portfolio_brief.portfolio.valuation.rows import value_position
+from portfolio_brief.portfolio.valuation.rows import get_price, get_rate
 
 
 @dataclass(frozen=True, slots=True)
@@ -35,6 +35,14 @@ def build_value_history(
         dated_prices = past_quotes.values() if quoted_ids else filter(None, [past.fx])
         snapshot = MarketSnapshot({**snapshot.quotes, **past_quotes}, past.fx or snapshot.fx)
         if any(price.trading_date == day for price in dated_prices):
-            value = sum_money(value_position(position, snapshot).value for position in positions)
-            points.append(HistoryPoint(day, value))
+            points.append(HistoryPoint(day, _calculate_total_value(positions, snapshot)))
     return points[::-1]
+
+
+def _calculate_total_value(positions: Sequence[Position], snapshot: MarketSnapshot) -> Money:
+    rate = get_rate(snapshot)
+    return sum_money(
+        convert_to_money(position.quantity * price, position.instrument.currency, rate)
+        for position in positions
+        if (price := get_price(position.instrument, snapshot))
+    )

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from portfolio_brief.core.choices import Market
+from portfolio_brief.markets.models import Instrument
 from portfolio_brief.markets.types import FxData, MarketSnapshot, QuoteData
 from portfolio_brief.portfolio.decimals import calculate_percentage
 from portfolio_brief.portfolio.money import UNKNOWN_MONEY, Money, convert_amount, convert_to_money
@@ -34,16 +35,21 @@ def get_rate(snapshot: MarketSnapshot) -> Decimal | None:
     return snapshot.fx.rate if snapshot.fx else None
 
 
+def get_price(instrument: Instrument, snapshot: MarketSnapshot) -> Decimal | None:
+    """The price in the instrument's currency, or None if it has never been priced."""
+    if quote := snapshot.quotes.get(instrument.id):
+        return quote.price
+    return CASH_PRICE if instrument.market == Market.CASH else None
+
+
 def value_position(position: Position, snapshot: MarketSnapshot) -> PositionValuation:
     instrument = position.instrument
-    quote = snapshot.quotes.get(instrument.id)
-    if quote is not None:
-        price, previous_close = quote.price, quote.previous_close
-    elif instrument.market == Market.CASH:
-        price = previous_close = CASH_PRICE
-    else:
+    price = get_price(instrument, snapshot)
+    if price is None:
         return PositionValuation(position)
 
+    quote = snapshot.quotes.get(instrument.id)
+    previous_close = quote.previous_close if quote else CASH_PRICE
     currency, rate = instrument.currency, get_rate(snapshot)
     amount = position.quantity * price
     row = PositionValuation(position, quote, convert_to_money(amount, currency, rate))

@@ -4,6 +4,7 @@ export * from './auth/auth';
 export * from './briefs/briefs';
 export * from './brokerage/brokerage';
 export * from './instruments/instruments';
+export * from './notes/notes';
 export * from './operations/operations';
 export * from './portfolio/portfolio';
 export * from './profile/profile';

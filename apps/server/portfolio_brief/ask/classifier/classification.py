@@ -1,0 +1,39 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from portfolio_brief.ask.classifier.cues import Cue, find_cues, remove_cue
+from portfolio_brief.ask.classifier.intents import Intent, select_intent
+from portfolio_brief.ask.classifier.mentions import HELD_PLACEHOLDER, find_mentions
+from portfolio_brief.ask.classifier.names import KnownInstrument
+from portfolio_brief.ask.classifier.normalization import clean_text, correct_spelling
+from portfolio_brief.markets.models import Instrument
+
+
+@dataclass(frozen=True)
+class Classification:
+    intent: Intent
+    # The held instruments that the question names, in order, and their symbols.
+    symbols: list[str]
+    instruments: list[Instrument]
+    # Recognized instruments that the question names and the user does not hold.
+    other_instruments: list[KnownInstrument]
+    # The question in lower case, with corrected spelling and placeholders for instrument names.
+    normalized_text: str
+
+
+def classify_question(question: str, instruments: Iterable[Instrument]) -> Classification:
+    """Classify `question` for a holder of `instruments`, without querying the database."""
+    mentions = find_mentions(clean_text(question), instruments)
+    text = correct_spelling(mentions.masked_text)
+    cues = find_cues(text)
+    if remove_cue(text, Cue.FILLER).replace(HELD_PLACEHOLDER, "").strip() == "":
+        cues.add(Cue.POSITION)
+    intent = select_intent(cues, names_held=bool(mentions.held), names_other=bool(mentions.others))
+    held = [] if intent is Intent.OUT_OF_SCOPE else mentions.held
+    return Classification(
+        intent=intent,
+        symbols=[instrument.symbol for instrument in held],
+        instruments=held,
+        other_instruments=mentions.others,
+        normalized_text=text,
+    )

@@ -1,0 +1,9 @@
+import tomllib
+from pathlib import Path
+from typing import Any
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+
+
+def read_toml(file_name: str) -> dict[str, Any]:
+    return tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))

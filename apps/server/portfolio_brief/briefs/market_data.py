@@ -53,6 +53,10 @@ class SlotMarketData:
         fx = replace(self.snapshot.fx, previous_close=start_rate) if self.snapshot.fx else None
         return MarketSnapshot(quotes, fx)
 
+    @cached_property
+    def trend_index_quotes(self) -> dict[str, QuoteData]:
+        return get_index_quotes(self.trend_snapshot)
+
     def get_headlines(self, instrument_id: int, language: str) -> list[HeadlineData]:
         if language not in self._headlines_by_language:
             self._headlines_by_language[language] = get_citable_headlines(

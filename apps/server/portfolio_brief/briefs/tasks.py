@@ -12,29 +12,28 @@ from portfolio_brief.briefs.writing import write_pending_briefs
 from portfolio_brief.core.queues import Queue
 
 
-# On the quotes queue, a run neither waits behind a bulk run nor occupies an interactive worker.
-@shared_task(queue=Queue.QUOTES, expires=55)
+@shared_task
 def dispatch_briefs() -> None:
     dispatch_due_briefs(timezone.now())
 
 
-@shared_task(queue=Queue.SCHEDULED)
+@shared_task
 def write_briefs(brief_ids: list[UUID]) -> None:
     write_pending_briefs(brief_ids, timezone.now())
 
 
-@shared_task(queue=Queue.AUDIO)
+@shared_task
 def record_briefs(brief_ids: list[UUID]) -> None:
     record_pending_audio(brief_ids, timezone.now())
 
 
-@shared_task(queue=Queue.INTERACTIVE)
+@shared_task
 def rewrite_first_briefs() -> None:
     for brief_id in start_due_rewrites(timezone.now()):
         enqueue_job(brief_id, JobStep.TEXT, Queue.INTERACTIVE)
 
 
-@shared_task(queue=Queue.SCHEDULED)
+@shared_task
 def prune_briefs() -> None:
     now = timezone.now()
     delete_expired_audio(now)

@@ -44,7 +44,7 @@ def serve_audio(request: HttpRequest, brief_id: UUID) -> HttpResponse:
 
 
 def _parse_range(header: str, size: int) -> range | None:
-    """Return the requested offsets, empty if unsatisfiable, or None unless `header` is one range."""
+    """Return the offsets, empty if unsatisfiable, or None unless `header` is a single range."""
     match = _RANGE_PATTERN.fullmatch(header)
     if match is None:
         return None

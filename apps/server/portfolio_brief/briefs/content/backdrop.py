@@ -7,7 +7,7 @@ from portfolio_brief.core.choices import Currency, Market
 from portfolio_brief.generation.context import Observation
 from portfolio_brief.generation.markup import join_sentences
 from portfolio_brief.generation.moves import format_index_name, observe_quote
-from portfolio_brief.generation.wording import choose_verb, is_flat
+from portfolio_brief.generation.wording import choose_verb, format_date, is_flat, join_list
 from portfolio_brief.markets.types import FxData
 from portfolio_brief.portfolio.decimals import calculate_percentage
 
@@ -46,7 +46,9 @@ def describe_index(story: Story, market: str, *, is_dated: bool = False) -> str 
 
 def describe_seoul_indexes(story: Story) -> str:
     kospi = describe_index(story, Market.KOSPI)
-    return join_sentences(kospi, describe_index(story, Market.KOSDAQ, is_dated=bool(kospi)))
+    if kospi is None:
+        return ""
+    return join_sentences(kospi, describe_index(story, Market.KOSDAQ, is_dated=True))
 
 
 def describe_exchange_rate(story: Story) -> str | None:
@@ -56,9 +58,9 @@ def describe_exchange_rate(story: Story) -> str | None:
         return None
     story.is_rate_stated = True
     context = story.context
-    observation = story.observe_change([fx.trading_date], observe_rate(fx))
+    observation = story.observe_change([fx.trading_date], _observe_rate(fx))
     label = context.translate(en="Won per dollar", ko="원·달러 환율")
-    rate = context.add_price(fx.rate, label, observe_rate(fx), currency=Currency.KRW)
+    rate = context.add_price(fx.rate, label, _observe_rate(fx), currency=Currency.KRW)
     when = format_period(story, observation)
     change_pct = calculate_percentage(fx.rate - fx.previous_close, fx.previous_close)
     if change_pct is None or is_flat(change_pct):
@@ -87,7 +89,41 @@ def describe_exchange_rate(story: Story) -> str | None:
     return join_sentences(move, _describe_currency_effect(story, observation))
 
 
-def observe_rate(fx: FxData) -> Observation:
+def describe_index_trends(story: Story) -> str | None:
+    """The indexes against a week earlier or, in a Weekend Read, four weeks earlier."""
+    context, market_data = story.context, story.market_data
+    clauses = []
+    for market, quote in market_data.trend_index_quotes.items():
+        if quote.change_pct is None:
+            continue
+        name = format_index_name(context, market)
+        observation = observe_quote(quote, market_data.trend_start)
+        labels = {"en": f"{name} change", "ko": f"{name} 등락률"}
+        is_unchanged = is_flat(quote.change_pct)
+        clauses.append(
+            format_phrase(
+                context,
+                en="the {name} is flat" if is_unchanged else "the {name} is {change:up|down} {pct}",
+                ko="{name:은/는} "
+                + ("거의 같은" if is_unchanged else "{pct} {change:오른|내린}")
+                + " 수준",
+                name=name,
+                change=quote.change_pct,
+                pct=story.add_change_pct(quote.change_pct, observation, **labels),
+            )
+        )
+    if not clauses:
+        return None
+    return format_phrase(
+        context,
+        en="A longer view puts those moves in proportion. Since {day}, {clauses}.",
+        ko="시장도 기간을 조금 더 넓혀서 살펴볼게요. {day} 당시와 비교하면 {clauses}이에요.",
+        day=format_date(market_data.trend_start, context.language),
+        clauses=join_list(clauses, context.language),
+    )
+
+
+def _observe_rate(fx: FxData) -> Observation:
     return Observation(fx.trading_date, fx.as_of, Market.CASH)
 
 
@@ -113,7 +149,7 @@ def _describe_currency_effect(story: Story, observation: Observation) -> str | N
         en=(
             "Apart from any price move, that {change:added|took} {amount} {change:to|from} the "
             "{is_usd:dollar|won} value of your {is_usd:won|dollar} holdings.",
-            "The rate alone {change:added|cost you} {amount} on what you hold in "
+            "The rate alone {change:gained|cost} you {amount} on what you hold in "
             "{is_usd:won|dollars}.",
         ),
         ko=(

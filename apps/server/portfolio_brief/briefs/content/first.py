@@ -86,7 +86,8 @@ def _describe_schedule(story: Story) -> str:
         story.context,
         en="From here, you will get a short brief before the US open, at midday and after the "
         "close{has_seoul:, two more for Seoul’s open and close,|,} and a longer read each weekend.",
-        ko="앞으로 미국 증시 개장 전과 장중, 마감 후{has_seoul:, 그리고 국내 증시 개장과 마감 때|에} "
-        "짧은 브리핑을 보내 드려요. 주말에는 한 주를 돌아보는 글도 찾아가요.",
+        ko="앞으로 미국 증시 개장 전과 장중, 마감 후"
+        "{has_seoul:, 그리고 국내 증시 개장과 마감 때|에} 짧은 브리핑을 보내 드려요. "
+        "주말에는 한 주를 돌아보는 글도 찾아가요.",
         has_seoul=not story.markets.isdisjoint(KOREAN_MARKETS),
     )

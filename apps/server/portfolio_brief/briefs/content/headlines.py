@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from portfolio_brief.briefs.content.movers import select_counterweight, select_lead
+from portfolio_brief.briefs.content.movers import select_lead, select_second
 from portfolio_brief.briefs.content.phrases import Variants, format_phrase
 from portfolio_brief.briefs.content.story import Mover, Story
-from portfolio_brief.core.choices import BriefType
+from portfolio_brief.core.choices import BriefType, Currency, Market
 from portfolio_brief.generation.moves import format_index_name
 from portfolio_brief.generation.wording import is_flat
 from portfolio_brief.markets.choices import KOREAN_MARKETS
@@ -15,6 +15,8 @@ from portfolio_brief.markets.models import Instrument
 MAX_SHORT_NAME_LENGTH = 20
 # Opposite moves cancel out when the net is below this share of the lead's contribution.
 OFFSET_RATIO = Decimal("0.15")
+# A move is broad when the lead's contribution is below this share of the net.
+BROAD_MOVE_RATIO = Decimal("0.3")
 
 # Each type's English and Korean form of a headline.
 _FRAMES: dict[str, tuple[str, str]] = {
@@ -32,24 +34,33 @@ def get_short_name(story: Story, instrument: Instrument) -> str:
     return story.context.add_literal(name if is_name_usable else instrument.symbol)
 
 
-def write_headline(story: Story, movers: Sequence[Mover]) -> str:
+def write_headline(story: Story, movers: Sequence[Mover], *, can_rate_lead: bool = True) -> str:
     """Summarize `movers`, the holdings that the brief is about."""
     frames = _FRAMES.get(story.slot.type, ("{}", "{}"))
-    return frames[story.context.is_korean].format(_summarize(story, movers))
+    is_rate_leading = can_rate_lead and story.is_rate_leading
+    summary = _summarize_rate(story) if is_rate_leading else _summarize_prices(story, movers)
+    return frames[story.context.is_korean].format(summary)
 
 
-def _summarize(story: Story, movers: Sequence[Mover]) -> str:
+def _summarize_rate(story: Story) -> str:
+    return format_phrase(
+        story.context,
+        en=(
+            "A {has_risen:stronger|weaker} dollar {effect:works for|works against} you",
+            "The exchange rate {effect:does the lifting|does the damage}",
+        ),
+        ko=(
+            "환율 {has_risen:상승|하락}이 내 자산에는 {effect:순풍|역풍}",
+            "달러 {has_risen:강세|약세}가 {effect:끌어올린|깎아내린} 평가금액",
+        ),
+        # Dollar holdings gain in won when the dollar rises, and won holdings lose in dollars.
+        has_risen=(story.currency_effect > 0) == (story.context.currency == Currency.KRW),
+        effect=story.currency_effect,
+    )
+
+
+def _summarize_prices(story: Story, movers: Sequence[Mover]) -> str:
     lead = select_lead(movers)
-    lead_size = abs(lead.amount) if lead else 0
-    is_rate_leading = abs(story.currency_effect) > lead_size and not is_flat(story.change_pct)
-    if is_rate_leading and story.fx and story.fx.previous_close:
-        return format_phrase(
-            story.context,
-            en="A {rate_change:stronger|weaker} dollar {effect:works for|works against} you",
-            ko="환율 {rate_change:상승|하락}이 내 자산에는 {effect:플러스|마이너스}",
-            rate_change=story.fx.rate - story.fx.previous_close,
-            effect=story.currency_effect,
-        )
     if lead:
         return _summarize_movers(story, movers, lead)
     if movers:
@@ -63,13 +74,23 @@ def _summarize(story: Story, movers: Sequence[Mover]) -> str:
 
 def _summarize_movers(story: Story, movers: Sequence[Mover], lead: Mover) -> str:
     net_amount = sum((mover.amount for mover in movers), Decimal(0))
-    counterweight = select_counterweight(movers, lead)
+    second = select_second(movers, lead)
+    counterweight = second if second and (second.amount > 0) != (lead.amount > 0) else None
     en: Variants
     ko: Variants
     if len(movers) == 1:
         en, ko = _get_single_mover_phrases(story, lead)
+    elif net_amount / lead.amount > 1 / BROAD_MOVE_RATIO:
+        en = "A broad {change:advance|retreat}, led by {lead}"
+        ko = "{lead} 등 보유 종목 전반이 {change:강세|약세}"
+    elif counterweight is None and (net_amount > 0) != (lead.amount > 0):
+        en = "The rest of your holdings outweigh {change:a rise|a drop} in {lead}"
+        ko = "{lead} {change:상승|하락}에도 전체로는 {change:약세|강세}"
     elif counterweight is None:
-        en = ("{lead} leads the way {change:up|down}", "{lead} {change:sets the pace|weighs most}")
+        en = (
+            "{lead} leads the way {change:up|down}",
+            "{lead} {change:sets the pace|is the main drag}",
+        )
         ko = ("{lead} 중심으로 {change:상승|하락}", "{lead:이/가} {change:상승|하락} 주도")
     elif abs(net_amount) < OFFSET_RATIO * abs(lead.amount):
         en = "{lead} {change:up|down}, {other} {change:down|up}, and little between them"
@@ -107,7 +128,7 @@ def _get_single_mover_phrases(story: Story, mover: Mover) -> tuple[Variants, Var
     if (index_pct > 0) == (mover.amount > 0):
         return (
             "{lead} {change:rises|falls} with the market",
-            "{lead}, 시장과 함께 {change:상승|하락}",
+            "{lead}도 시장 따라 {change:상승|하락}",
         )
     return (
         "{lead} {change:rises in a falling|falls in a rising} market",
@@ -119,7 +140,16 @@ def _summarize_market(story: Story) -> str:
     """The headline of a brief in which no holding moved."""
     index_quote = story.market_data.index_quotes.get(story.slot.market)
     index_pct = index_quote.change_pct if index_quote else None
-    if story.slot.type == BriefType.US_PRE or index_pct is None or is_flat(index_pct):
+    is_pre_open = story.slot.type == BriefType.US_PRE
+    if is_pre_open and (lead := select_lead(story.get_movers(Market.US))):
+        return format_phrase(
+            story.context,
+            en="{lead} is coming off a {change:gain|loss}",
+            ko="{lead:은/는} 직전 거래일 {change:상승|하락}",
+            lead=get_short_name(story, lead.instrument),
+            change=lead.amount,
+        )
+    if is_pre_open or index_pct is None or is_flat(index_pct):
         return story.context.translate(en="Where you stand", ko="내 자산 현황")
     return format_phrase(
         story.context,

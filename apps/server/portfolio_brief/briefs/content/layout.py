@@ -2,18 +2,20 @@
 
 from collections.abc import Callable, Sequence
 
-from portfolio_brief.briefs.content import backdrop, perspective
+from portfolio_brief.briefs.content import backdrop, outlook, perspective
 from portfolio_brief.briefs.content.story import Story
 from portfolio_brief.briefs.content.totals import describe_omissions
 from portfolio_brief.core.choices import Market
 from portfolio_brief.generation.markup import count_words, join_paragraphs, join_sentences
 
-# The two supplements of a pair share a paragraph. The most useful pair comes first.
+# The supplements of a group share a paragraph. The most useful group comes first.
 _SUPPLEMENTS: Sequence[Sequence[Callable[[Story], str | None]]] = (
     (perspective.describe_largest_position, perspective.describe_trend),
     (lambda story: backdrop.describe_index(story, Market.US), backdrop.describe_seoul_indexes),
     (backdrop.describe_exchange_rate, perspective.describe_other_currency_total),
     (perspective.describe_sensitivity,),
+    (backdrop.describe_index_trends,),
+    (outlook.describe_coming_days, outlook.describe_next_brief),
 )
 
 

@@ -4,12 +4,17 @@ from datetime import date, timedelta
 
 from portfolio_brief.briefs.content.phrases import format_phrase
 from portfolio_brief.briefs.content.story import Story
-from portfolio_brief.core.choices import Market
+from portfolio_brief.briefs.slots import SEOUL_TYPES
+from portfolio_brief.core.choices import BriefType, Market
 from portfolio_brief.generation.markup import join_sentences
 from portfolio_brief.generation.wording import format_date, join_list
 from portfolio_brief.markets import calendar
 
 _REGULAR_HOURS = {Market.US: calendar.NYSE_HOURS, Market.KOSPI: calendar.KRX_HOURS}
+_NEXT_US_BRIEFS: dict[str, tuple[str, str]] = {
+    BriefType.US_PRE: ("at midday in New York", "미국 증시가 오전 거래를 마치면"),
+    BriefType.US_MID: ("after the US close", "미국 증시가 마감한 뒤에"),
+}
 
 
 def describe_next_session(story: Story) -> str:
@@ -61,14 +66,32 @@ def describe_session_hours(story: Story) -> str:
     )
 
 
-def describe_week_ahead(story: Story) -> str:
-    """Both exchanges' closures and special hours in the week after a Weekend Read."""
-    monday = story.slot.slot_date + timedelta(days=2)
-    friday = monday + timedelta(days=4)
+def describe_coming_days(story: Story) -> str | None:
+    """The next seven days' closures, which a Weekend Read has in its own section."""
+    if story.slot.type == BriefType.WEEKEND:
+        return None
+    return describe_week_ahead(story, story.slot.slot_date + calendar.ONE_DAY)
+
+
+def describe_next_brief(story: Story) -> str | None:
+    """When the next US brief is due. The first brief describes the whole schedule instead."""
+    if story.slot.type == BriefType.FIRST or story.slot.type in SEOUL_TYPES:
+        return None
+    en, ko = _NEXT_US_BRIEFS.get(
+        story.slot.type, ("before the next US open", "다음 미국 증시 개장을 앞두고")
+    )
+    return story.context.translate(
+        en=f"We will be back {en}.", ko=f"새 브리핑은 {ko} 다시 정리해서 보내 드릴게요."
+    )
+
+
+def describe_week_ahead(story: Story, start: date) -> str:
+    """Both exchanges' closures and special hours in the seven days from `start`."""
+    end = start + timedelta(days=6)
     sentences = [
         join_sentences(
-            describe_closures(story, market, monday, friday),
-            _describe_special_hours(story, market, monday, friday),
+            describe_closures(story, market, start, end),
+            _describe_special_hours(story, market, start, end),
         )
         for market in _REGULAR_HOURS
     ]
@@ -77,7 +100,7 @@ def describe_week_ahead(story: Story) -> str:
             story.context,
             en="No holidays are coming: New York and Seoul both trade a full week from {day}.",
             ko="{day}부터 한 주 동안은 미국과 국내 증시 모두 휴장일 없이 열려요.",
-            day=format_date(monday, story.context.language, with_weekday=True),
+            day=format_date(start, story.context.language, with_weekday=True),
         )
     regular_weeks = [
         format_phrase(

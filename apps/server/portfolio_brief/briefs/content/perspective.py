@@ -43,8 +43,14 @@ def describe_largest_position(story: Story) -> str | None:
         en = "You hold {position}, last priced at {price}."
         ko = "{position:을/를} 보유하고 있고, 최근 가격은 {price:이에요/예요}."
     else:
-        en = "Your {is_alone:only|largest} investment is {position}, worth {value} at a price of {price}."
-        ko = "{is_alone:투자 중인|가장 큰} 종목은 {position:으로/로}, 가격 {price} 기준 평가금액은 {value:이에요/예요}."
+        en = (
+            "Your {is_alone:only|largest} investment is {position}, worth {value} at a price of "
+            "{price}."
+        )
+        ko = (
+            "{is_alone:투자 중인|비중이 가장 큰} 종목은 {position:이에요/예요}. 최근 가격은 "
+            "{price:이고/고}, 평가금액은 {value:이에요/예요}."
+        )
     position = format_phrase(
         context,
         en=en,
@@ -74,6 +80,9 @@ def describe_largest_position(story: Story) -> str | None:
 
 def describe_trend(story: Story) -> str | None:
     """The current holdings at earlier closes, so that adding a holding is never a gain."""
+    if story.is_trend_stated:
+        return None
+    story.is_trend_stated = True
     context, market_data = story.context, story.market_data
     positions = [row.position for row in story.valuation.rows]
     trend = value_portfolio(positions, market_data.trend_snapshot)
@@ -138,7 +147,7 @@ def describe_other_currency_total(story: Story) -> str | None:
     label = context.translate(en=f"Portfolio value in {currency}", ko=f"총자산({currency})")
     return format_phrase(
         context,
-        en="Counted in {is_won:won|dollars} at the latest rate, everything you hold comes to {total}.",
+        en="Counted in {is_won:won|dollars} at the latest rate, your holdings come to {total}.",
         ko="보유 자산 전체를 최근 환율에 따라 {is_won:원화|달러}로 계산하면 {total:이에요/예요}.",
         is_won=currency == Currency.KRW,
         total=context.add_amount(total, label, story.value_observation, currency=currency),

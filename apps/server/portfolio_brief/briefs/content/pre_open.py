@@ -17,11 +17,16 @@ from portfolio_brief.markets.choices import KOREAN_MARKETS
 
 def write_pre_open(story: Story) -> Draft:
     context, slot_date = story.context, story.slot.slot_date
+    day = format_date(slot_date, context.language, with_weekday=True)
+    observation = story.change_observation
+    is_day_named_next = (
+        story.has_change and not observation.start_date and observation.trading_date == slot_date
+    )
     greeting = format_phrase(
         context,
-        en=("Wall Street is about to open on {day}.", "It is {day}, half an hour before the bell."),
-        ko=("{day} 미국 증시가 곧 열려요.", "{day}, 미국 증시 개장을 앞두고 있어요."),
-        day=format_date(slot_date, context.language, with_weekday=True),
+        en=("Wall Street is about to open{when}.", "New York is getting ready to trade{when}."),
+        ko=("{when} 미국 증시가 곧 열려요.", "{when} 미국 증시 개장을 앞두고 있어요."),
+        when="" if is_day_named_next else context.translate(en=f" on {day}", ko=day),
     )
     opening = join_sentences(greeting, totals.describe_total(story), describe_cash(story))
 
@@ -30,7 +35,9 @@ def write_pre_open(story: Story) -> Draft:
     crypto_movers = story.get_movers(Market.CRYPTO)
     us_movers = story.get_movers(Market.US)
     paragraphs = [
-        _describe_lead(story, seoul_movers, en="Seoul went first.", ko="먼저 마감한 국내 증시예요.")
+        _describe_lead(
+            story, seoul_movers, en="Seoul went first.", ko="먼저 마감한 국내 증시부터 볼게요."
+        )
         or (backdrop.describe_index(story, Market.KOSPI) if is_seoul_open else None)
         or outlook.describe_closures(story, Market.KOSPI, slot_date, slot_date),
         _describe_lead(

@@ -1,16 +1,20 @@
 """The briefs of one exchange's session: so far (midday, Seoul open) or finished (the closes)."""
 
+from decimal import Decimal
+
 from portfolio_brief.briefs.content import backdrop, outlook, totals
 from portfolio_brief.briefs.content.headlines import write_headline
 from portfolio_brief.briefs.content.layout import compose_body
-from portfolio_brief.briefs.content.movers import describe_breadth, describe_mover, describe_movers
+from portfolio_brief.briefs.content.movers import describe_mover, describe_movers
 from portfolio_brief.briefs.content.perspective import describe_cash
 from portfolio_brief.briefs.content.phrases import format_phrase
+from portfolio_brief.briefs.content.roundup import describe_remaining_movers
 from portfolio_brief.briefs.content.story import Mover, Story
 from portfolio_brief.briefs.slots import INTRADAY_TYPES
 from portfolio_brief.core.choices import BriefType, Market
 from portfolio_brief.generation.context import Draft
 from portfolio_brief.generation.markup import join_sentences
+from portfolio_brief.generation.moves import observe_quote
 from portfolio_brief.generation.wording import format_date
 from portfolio_brief.markets.choices import KOREAN_MARKETS
 
@@ -24,7 +28,7 @@ def write_us_session(story: Story) -> Draft:
         movers = movers or us_movers
     else:
         movers = us_movers or story.get_movers(Market.CRYPTO)
-    subtotal = totals.describe_subtotal(story, us_movers) if movers == us_movers else None
+    subtotal = _describe_subtotal(story, us_movers) if movers == us_movers else None
     index = None if us_movers else backdrop.describe_index(story, Market.US)
     return _write_session(story, movers, subtotal, index)
 
@@ -32,7 +36,7 @@ def write_us_session(story: Story) -> Draft:
 def write_seoul_session(story: Story) -> Draft:
     movers = story.get_movers(*KOREAN_MARKETS)
     indexes = None if movers else backdrop.describe_seoul_indexes(story)
-    return _write_session(story, movers, totals.describe_subtotal(story, movers), indexes)
+    return _write_session(story, movers, _describe_subtotal(story, movers), indexes)
 
 
 def _write_session(
@@ -41,22 +45,26 @@ def _write_session(
     is_in_progress = story.slot.type in INTRADAY_TYPES
     opening = join_sentences(
         _describe_late_prices(story) or _introduce_session(story),
+        subtotal,
         totals.describe_total(story, is_in_progress=is_in_progress),
         describe_cash(story),
-        subtotal,
     )
+    moves = describe_movers(story, movers, is_dated=story.change_observation.start_date is None)
+    rate = backdrop.describe_exchange_rate(story) if story.currency_effect else None
+    # A brief on one exchange leads with that exchange's movers, whatever the rate did.
+    can_rate_lead = story.slot.type == BriefType.US_CLOSE or not movers
+    is_rate_first = can_rate_lead and story.is_rate_leading
     paragraphs = [
+        *([rate, *moves] if is_rate_first else [*moves, rate]),
+        describe_remaining_movers(story, movers),
         indexes,
-        *describe_movers(story, movers, is_dated=story.change_observation.start_date is None),
-        backdrop.describe_exchange_rate(story) if story.currency_effect else None,
         _describe_other_markets(story, movers),
-        describe_breadth(story, movers),
     ]
     write_closing = (
         outlook.describe_session_hours if is_in_progress else outlook.describe_next_session
     )
     body = compose_body(story, opening, paragraphs, write_closing(story))
-    return Draft(headline=write_headline(story, movers), body=body)
+    return Draft(headline=write_headline(story, movers, can_rate_lead=can_rate_lead), body=body)
 
 
 def _introduce_session(story: Story) -> str | None:
@@ -75,6 +83,28 @@ def _introduce_session(story: Story) -> str | None:
     if story.slot.type == BriefType.KR_CLOSE:
         return story.context.translate(en="Seoul has closed.", ko="국내 증시가 마감했어요.")
     return None
+
+
+def _describe_subtotal(story: Story, movers: list[Mover]) -> str | None:
+    """The combined move of one exchange's stocks, unless they are the whole story anyway."""
+    amount = sum((mover.amount for mover in movers), Decimal(0))
+    if len(movers) in (0, 1, len(story.movers)) or not story.is_visible_amount(amount):
+        return None
+    is_us = movers[0].instrument.market == Market.US
+    group = story.context.translate(
+        en="US stocks" if is_us else "Korean stocks", ko="미국 주식" if is_us else "국내 주식"
+    )
+    return format_phrase(
+        story.context,
+        en="Your {group} together {is_open:were|ended} {change:up|down} {amount}.",
+        ko="보유한 {group:은/는} 합쳐서 {amount} {change:올랐어요|내렸어요}.",
+        group=group,
+        is_open=story.is_in_progress(movers[0].quote),
+        change=amount,
+        amount=story.add_change(
+            amount, observe_quote(movers[0].quote), en=f"Change in {group}", ko=f"{group} 변동액"
+        ),
+    )
 
 
 def _describe_late_prices(story: Story) -> str | None:

@@ -10,6 +10,7 @@ from portfolio_brief.briefs.market_data import SlotMarketData
 from portfolio_brief.briefs.slots import Slot
 from portfolio_brief.core.choices import Market
 from portfolio_brief.generation.context import GenerationContext, Observation
+from portfolio_brief.generation.moves import observe_quote
 from portfolio_brief.generation.observations import observe_portfolio
 from portfolio_brief.generation.wording import is_flat
 from portfolio_brief.markets.calendar import get_session
@@ -47,6 +48,7 @@ class Story:
     stated_instrument_ids: set[int] = field(default_factory=set)
     is_rate_stated: bool = False
     is_position_stated: bool = False
+    is_trend_stated: bool = False
 
     @property
     def slot(self) -> Slot:
@@ -108,6 +110,18 @@ class Story:
         ]
         return sorted(movers, key=lambda mover: -abs(mover.amount))
 
+    @property
+    def has_change(self) -> bool:
+        """False if nothing that the user holds can be compared with an earlier price or rate."""
+        return bool(self.movers or self.currency_effect)
+
+    @property
+    def is_rate_leading(self) -> bool:
+        """Whether the exchange rate did more than the prices did, singly or together."""
+        amounts = [mover.amount for mover in self.movers]
+        price_size = max(map(abs, [*amounts, sum(amounts, Decimal(0))]))
+        return abs(self.currency_effect) > price_size and not is_flat(self.change_pct)
+
     @cached_property
     def value_observation(self) -> Observation:
         return observe_portfolio(self.valuation, self.context.now)
@@ -146,6 +160,9 @@ class Story:
     def add_change_pct(self, pct: Decimal, observation: Observation, *, en: str, ko: str) -> str:
         label = self.context.translate(en=en, ko=ko)
         return self.context.add_percent(pct, label, observation, is_signed=True)
+
+    def observe_mover(self, mover: Mover) -> Observation:
+        return observe_quote(mover.quote, self.market_data.period_start)
 
     def add_count(self, count: int) -> str:
         return self.context.add_literal(f"{count:,}")

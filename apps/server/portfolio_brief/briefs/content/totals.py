@@ -4,11 +4,10 @@ from collections.abc import Sequence
 from decimal import Decimal
 
 from portfolio_brief.briefs.content.phrases import format_phrase
-from portfolio_brief.briefs.content.story import Mover, Story
+from portfolio_brief.briefs.content.story import Story
 from portfolio_brief.core.choices import Market
 from portfolio_brief.generation.context import Observation
 from portfolio_brief.generation.markup import join_sentences
-from portfolio_brief.generation.moves import observe_quote
 from portfolio_brief.generation.wording import capitalize_first, format_date, is_flat, join_list
 from portfolio_brief.portfolio.valuation import InstrumentValuation
 
@@ -36,14 +35,18 @@ def format_period(story: Story, observation: Observation, *, with_weekday: bool 
 def describe_total(story: Story, *, is_in_progress: bool = False) -> str:
     context = story.context
     if story.total is None:
-        return context.translate(
-            en="We have no prices yet for what you hold, so there is no total to report.",
-            ko="보유 종목의 시세를 아직 받지 못해서 총자산은 계산하지 못했어요.",
+        return format_phrase(
+            context,
+            en="We have no price yet for {names}, so there is no total to report. It will appear "
+            "as soon as a price does. Until then, here are the markets.",
+            ko="{names}의 시세를 아직 받지 못해서 총자산은 계산하지 못했어요. 시세가 들어오는 대로 "
+            "바로 반영할게요. 그동안 시장이 어떻게 움직였는지 먼저 살펴볼게요.",
+            names=list_names(story, story.holdings),
         )
     total = add_total(story, story.total)
     observation = story.change_observation
     when = format_period(story, observation, with_weekday=True)
-    if story.change is None or not (story.movers or story.currency_effect):
+    if story.change is None or not story.has_change:
         return format_phrase(
             context,
             en="Your portfolio stands at {total}.",
@@ -77,9 +80,9 @@ def describe_total(story: Story, *, is_in_progress: bool = False) -> str:
         return format_phrase(
             context,
             en=(
-                "{opening_when}, your portfolio is {change:up|down} {amount}, or {pct}. That puts "
+                "{opening_when}, your portfolio was {change:up|down} {amount}, or {pct}. That put "
                 "it at {total}.",
-                "Your portfolio is {change:up|down} {amount}, or {pct}, {when}. It stands at "
+                "Your portfolio was {change:up|down} {amount}, or {pct}, {when}. It stood at "
                 "{total}.",
             ),
             ko="{when} 내 자산은 {amount}({pct}) {change:늘어난|줄어든} 상태예요. 총자산은 "
@@ -97,32 +100,10 @@ def describe_total(story: Story, *, is_in_progress: bool = False) -> str:
         ko=(
             "{when} 내 자산은 {amount}({pct}) {change:늘었어요|줄었어요}. 총자산은 "
             "{total:이에요/예요}.",
-            "총자산은 {total:이에요/예요}. {when} {pct}, 금액으로는 {amount} "
-            "{change:늘었어요|줄었어요}.",
+            "{when} 포트폴리오는 {pct} {change:올랐어요|내렸어요}. 총자산은 {amount} "
+            "{change:늘어난|줄어든} {total:이에요/예요}.",
         ),
         **values,
-    )
-
-
-def describe_subtotal(story: Story, movers: Sequence[Mover]) -> str | None:
-    """The combined move of one exchange's stocks, unless they are the whole story anyway."""
-    amount = sum((mover.amount for mover in movers), Decimal(0))
-    if len(movers) in (0, 1, len(story.movers)) or not story.is_visible_amount(amount):
-        return None
-    is_us = movers[0].instrument.market == Market.US
-    group = story.context.translate(
-        en="US stocks" if is_us else "Korean stocks", ko="미국 주식" if is_us else "국내 주식"
-    )
-    return format_phrase(
-        story.context,
-        en="Your {group} together {is_open:are|ended} {change:up|down} {amount}.",
-        ko="보유한 {group:은/는} 합쳐서 {amount} {change:올랐어요|내렸어요}.",
-        group=group,
-        is_open=story.is_in_progress(movers[0].quote),
-        change=amount,
-        amount=story.add_change(
-            amount, observe_quote(movers[0].quote), en=f"Change in {group}", ko=f"{group} 변동액"
-        ),
     )
 
 

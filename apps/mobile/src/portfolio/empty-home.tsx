@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectivityBanner, useIsOffline } from '~/api';
+import { ConnectionNotices } from '~/brokerage';
 import { useAppNavigation } from '~/navigation';
 import { Button, EmptyState, LargeHeader, Screen, ScreenScrollView } from '~/ui';
 
@@ -19,6 +20,7 @@ export function EmptyHome({ onRefresh }: { onRefresh: () => Promise<unknown> }) 
       <LargeHeader title={t('title')} />
       <ScreenScrollView onRefresh={onRefresh}>
         <ConnectivityBanner />
+        <ConnectionNotices />
         <EmptyState icon={ChartPie} title={t('empty.title')} message={message}>
           <Button
             icon={Plus}

@@ -4,6 +4,7 @@ import { useMemo, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { useStaleConnectionIds } from '~/brokerage';
 import { selectAmount, useFormat } from '~/format';
 import { useDisplayCurrency } from '~/profile';
 import { isQuoteDelayed, useNow } from '~/quotes';
@@ -25,6 +26,7 @@ export function HoldingList({ portfolio, onRefresh, onSelectHolding, children }:
   const { formatMoney } = useFormat();
   const { currency } = useDisplayCurrency();
   const now = useNow();
+  const staleConnectionIds = useStaleConnectionIds();
   const refreshControl = useRefreshControl(onRefresh);
   const items = useMemo(() => buildListItems(portfolio), [portfolio]);
   const listRef = useRef<FlatList<HoldingListItem>>(null);
@@ -46,6 +48,7 @@ export function HoldingList({ portfolio, onRefresh, onSelectHolding, children }:
         holding={item.holding}
         currency={currency}
         isDelayed={isQuoteDelayed(item.holding.quote, portfolio.sessions, now)}
+        isStale={staleConnectionIds.some((id) => id === item.holding.connection_id)}
         isFirst={item.isFirst}
         isLast={item.isLast}
         onSelect={onSelectHolding}

@@ -10,15 +10,17 @@ interface HoldingRowProps {
   holding: Holding;
   currency: Currency;
   isDelayed: boolean;
+  isStale: boolean;
   isFirst: boolean;
   isLast: boolean;
   onSelect?: (holdingId: string) => void;
 }
 
-function useHoldingTags({ holding, isDelayed }: HoldingRowProps) {
-  const { t } = useTranslation(['portfolio', 'common']);
+function useHoldingTags({ holding, isDelayed, isStale }: HoldingRowProps) {
+  const { t } = useTranslation(['portfolio', 'brokerage', 'common']);
   const tags: { label: string; tone: TagTone; isShown: boolean }[] = [
     { label: t('synced'), tone: 'accent', isShown: holding.source === 'brokerage' },
+    { label: t('brokerage:stale'), tone: 'warning', isShown: isStale },
     { label: t('common:delayed'), tone: 'neutral', isShown: isDelayed },
   ];
   return tags.filter((tag) => tag.isShown);

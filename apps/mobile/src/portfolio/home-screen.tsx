@@ -3,8 +3,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { ConnectivityBanner } from '~/api';
+import { LatestBriefCard } from '~/briefs';
+import { ConnectionNotices, useSyncConnections } from '~/brokerage';
 import { useAppNavigation } from '~/navigation';
 import { setPreferences } from '~/preferences';
+import { ReviewCard } from '~/review';
 import { useOnSessionEnd } from '~/session';
 import { Screen } from '~/ui';
 
@@ -24,6 +27,7 @@ function showAmounts(): void {
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
+  const syncConnections = useSyncConnections();
   const portfolioQuery = useGetPortfolio({ query: LIVE_QUERY_OPTIONS });
   const historyQuery = useGetPortfolioHistory();
   const cachedAt = useCachedAt(portfolioQuery);
@@ -35,7 +39,11 @@ export function HomeScreen() {
     (holdingId: string) => navigation.navigate('HoldingDetail', { holdingId }),
     [navigation],
   );
-  const refreshHome = () => queryClient.invalidateQueries();
+
+  function refreshHome(): Promise<void> {
+    syncConnections();
+    return queryClient.invalidateQueries();
+  }
 
   if (portfolio?.holdings.length === 0) {
     return <EmptyHome onRefresh={refreshHome} />;
@@ -44,7 +52,10 @@ export function HomeScreen() {
     <Screen>
       <HomeToolbar />
       {portfolio === undefined ? (
-        <PortfolioPlaceholder error={portfolioQuery.error} onRetry={refreshHome} />
+        <PortfolioPlaceholder
+          error={portfolioQuery.error}
+          onRetry={() => queryClient.invalidateQueries()}
+        />
       ) : (
         <HoldingList portfolio={portfolio} onRefresh={refreshHome} onSelectHolding={openHolding}>
           <ConnectivityBanner />
@@ -53,6 +64,9 @@ export function HomeScreen() {
             history={historyQuery.data ?? (historyQuery.isError ? [] : undefined)}
             cachedAt={cachedAt}
           />
+          <ConnectionNotices />
+          <LatestBriefCard />
+          <ReviewCard />
         </HoldingList>
       )}
     </Screen>

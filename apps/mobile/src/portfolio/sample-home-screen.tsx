@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConnectivityBanner } from '~/api';
+import { BriefCard } from '~/briefs';
 import { useAppNavigation } from '~/navigation';
+import { MiniPlayer } from '~/player';
 import { useLanguage } from '~/preferences';
 import { CurrencyToggle } from '~/profile';
 import { Banner, Button, Footer, LogoMark, Screen, Text } from '~/ui';
@@ -41,8 +43,10 @@ export function SampleHomeScreen() {
             history={sample.history}
             cachedAt={cachedAt}
           />
+          {sample.brief && <BriefCard brief={sample.brief} />}
         </HoldingList>
       )}
+      <MiniPlayer />
       <Footer>
         <Button label={t('sample.signIn')} onPress={() => navigation.navigate('SignIn')} />
       </Footer>

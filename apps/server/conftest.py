@@ -50,8 +50,9 @@ def _store_files_in_temporary_directory(settings, tmp_path):
     }
 
 
-@pytest.fixture(autouse=True)
+@pytest.fixture(scope="session", autouse=True)
 def _run_tasks_in_process():
+    celery_app.loader.import_default_modules()
     celery_app.conf.update(task_always_eager=True, task_eager_propagates=True)
 
 

@@ -2,8 +2,6 @@ from config.celery import PERIODIC_TASKS, TASK_QUEUES, app
 
 
 def test_every_routed_or_periodic_task_exists():
-    app.loader.import_default_modules()
-
     unknown_names = {*PERIODIC_TASKS, *TASK_QUEUES} - set(app.tasks)
 
     assert unknown_names == set()

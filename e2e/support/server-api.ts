@@ -40,6 +40,20 @@ export class ServerApi {
     }
   }
 
+  /** Saves all holdings at once, so that the first brief and the review cover them all. */
+  async importHoldings(holdings: HoldingInput[]): Promise<void> {
+    const positions = holdings.map((holding) => ({
+      cost_per_unit: null,
+      cost_currency: holding.market.startsWith('KOS') ? 'KRW' : 'USD',
+      ...holding,
+    }));
+    await this.send('POST', '/holdings/import/confirm', {
+      positions,
+      replaced_holding_ids: [],
+      removed_holding_ids: [],
+    });
+  }
+
   async setQuote(symbol: string, market: string, price: string, previousClose: string) {
     await this.send('PUT', '/dev/quotes', { symbol, market, price, previous_close: previousClose });
   }

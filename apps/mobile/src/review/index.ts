@@ -1,0 +1,2 @@
+export { ReviewCard } from './review-card';
+export { ReviewScreen } from './review-screen';

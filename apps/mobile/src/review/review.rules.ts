@@ -1,0 +1,33 @@
+import type { Share } from '@portfolio-brief/api-client';
+import Big from 'big.js';
+
+import { CHART_SERIES } from '~/theme';
+import type { AllocationSegment } from '~/ui';
+
+const REMAINDER_COLOR = CHART_SERIES[4];
+
+/** The four largest shares have their own colors, and the others share gray. */
+export function getShareColor(index: number): string {
+  return CHART_SERIES[index] ?? REMAINDER_COLOR;
+}
+
+/** One segment per color. */
+export function buildSegments(shares: readonly Share[]): AllocationSegment[] {
+  return CHART_SERIES.map((color) => ({
+    key: color,
+    color,
+    weight: shares
+      .filter((_, index) => getShareColor(index) === color)
+      .reduce((sum, share) => sum + share.percent, 0),
+  }));
+}
+
+/** The number of equal holdings that has the same HHI, to one decimal. */
+export function getEqualHoldingCount(hhi: string): string {
+  return new Big(1).div(hhi).round(1).toFixed();
+}
+
+/** Splits stored text before each heading. */
+export function splitSections(body: string): string[] {
+  return body.split(/\n\n(?=## )/);
+}

@@ -1,7 +1,13 @@
 import type { PatchedProfileRequest } from '@portfolio-brief/api-client';
 
 import { buildReview } from './review-fixtures';
+import {
+  buildInstrument,
+  buildInstrumentDetail,
+  buildInstrumentHistory,
+} from './instrument-fixtures';
 import { buildHistory, buildPortfolio, buildSample } from './portfolio-fixtures';
+import { buildNote } from './note-fixtures';
 import { buildProfile } from './profile-fixtures';
 import type { RouteReply } from './routing';
 
@@ -15,6 +21,11 @@ export const DEFAULT_ROUTES: Record<string, RouteReply> = {
   'GET /sample': buildSample(),
   'GET /briefs': { results: [], next_cursor: null },
   'GET /briefs/schedule': { results: [] },
+  'GET /connections': { is_available: true, results: [] },
+  'GET /holdings/:id/note': buildNote(),
+  'GET /instruments/popular': { results: [buildInstrument()] },
+  'GET /instruments/:market/:symbol': buildInstrumentDetail(),
+  'GET /instruments/:market/:symbol/history': buildInstrumentHistory(),
   'GET /portfolio': buildPortfolio(),
   'GET /review': { review: buildReview(), update_due_at: null },
   'GET /portfolio/history': buildHistory(),

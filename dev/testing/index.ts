@@ -1,6 +1,9 @@
 export * from '../backend/brief-fixtures';
+export * from '../backend/connection-fixtures';
 export { createFakeBackend, type FakeBackend } from '../backend/fake-backend';
 export * from '../backend/import-fixtures';
+export { buildNote } from '../backend/note-fixtures';
+export * from '../backend/instrument-fixtures';
 export * from '../backend/portfolio-fixtures';
 export { buildProfile } from '../backend/profile-fixtures';
 export { buildReview } from '../backend/review-fixtures';

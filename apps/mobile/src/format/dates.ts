@@ -5,6 +5,7 @@ const LOCALES: Record<Language, string> = { en: 'en-US', ko: 'ko-KR' };
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
   weekday: { weekday: 'short', month: 'short', day: 'numeric' },
+  year: { year: 'numeric', month: 'short', day: 'numeric' },
   full: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -12,6 +13,7 @@ const TIMESTAMP_STYLES = {
   date: DATE_STYLES.short,
   weekdayDate: DATE_STYLES.weekday,
   dateTime: { ...DATE_STYLES.short, hour: 'numeric', minute: '2-digit' },
+  time: { hour: 'numeric', minute: '2-digit' },
   weekdayTime: { weekday: 'short', hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -1,11 +1,15 @@
 import { reviewCopy } from '~/review/review-copy';
 import { authCopy } from '~/auth/auth-copy';
 import { briefsCopy } from '~/briefs/briefs-copy';
+import { brokerageCopy } from '~/brokerage/brokerage-copy';
 import { figuresCopy } from '~/figures/figures-copy';
+import { holdingsCopy } from '~/holdings/holdings-copy';
 import { importsCopy } from '~/imports/imports-copy';
+import { notesCopy } from '~/notes/notes-copy';
 import { notificationsCopy } from '~/notifications/notifications-copy';
 import { playerCopy } from '~/player/player-copy';
 import { portfolioCopy } from '~/portfolio/portfolio-copy';
+import { settingsCopy } from '~/settings/settings-copy';
 
 import { commonCopy } from './common-copy';
 
@@ -13,13 +17,17 @@ import { commonCopy } from './common-copy';
 export const COPY_BY_NAMESPACE = {
   auth: authCopy,
   briefs: briefsCopy,
+  brokerage: brokerageCopy,
   common: commonCopy,
   figures: figuresCopy,
+  holdings: holdingsCopy,
   imports: importsCopy,
+  notes: notesCopy,
   notifications: notificationsCopy,
   player: playerCopy,
   portfolio: portfolioCopy,
   review: reviewCopy,
+  settings: settingsCopy,
 };
 
 type CopyByNamespace = typeof COPY_BY_NAMESPACE;

@@ -14,7 +14,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddHolding: undefined;
-  HoldingForm: { symbol: string; market: Market } | { holdingId: string };
+  HoldingForm: { symbol: string; market: Market; quantity?: string } | { holdingId: string };
   HoldingDetail: { holdingId: string };
   BriefReader: { briefId: string } | { type: BriefType; slotDate: string };
   Review: undefined;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectivityBanner, useIsOffline } from '~/api';
 import { ConnectionNotices } from '~/brokerage';
+import { PopularTickers } from '~/holdings';
 import { useAppNavigation } from '~/navigation';
 import { Button, EmptyState, LargeHeader, Screen, ScreenScrollView } from '~/ui';
 
@@ -43,6 +44,7 @@ export function EmptyHome({ onRefresh }: { onRefresh: () => Promise<unknown> }) 
             onPress={() => navigation.navigate('ImportHoldings')}
           />
         </EmptyState>
+        <PopularTickers />
       </ScreenScrollView>
     </Screen>
   );

@@ -5,10 +5,19 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ReviewScreen } from '~/review';
 import { SignInScreen } from '~/auth';
 import { BriefReaderScreen } from '~/briefs';
+import { ConnectBrokerageScreen } from '~/brokerage';
+import { AddHoldingScreen, HoldingDetailScreen, HoldingFormScreen } from '~/holdings';
 import { ImportHoldingsScreen } from '~/imports';
 import type { RootStackParamList } from '~/navigation';
 import { SampleHomeScreen } from '~/portfolio';
 import { useIsSignedIn } from '~/session';
+import {
+  AppearanceSettingsScreen,
+  DeleteAccountScreen,
+  GainColorSettingsScreen,
+  LanguageSettingsScreen,
+  PrivacyScreen,
+} from '~/settings';
 
 import { TabNavigator } from './tab-navigator';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -36,12 +45,25 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="AddHolding" component={AddHoldingScreen} options={modalOptions} />
+            <Stack.Screen name="HoldingForm" component={HoldingFormScreen} />
+            <Stack.Screen name="HoldingDetail" component={HoldingDetailScreen} />
             <Stack.Screen
               name="ImportHoldings"
               component={ImportHoldingsScreen}
               options={modalOptions}
             />
             <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen
+              name="ConnectBrokerage"
+              component={ConnectBrokerageScreen}
+              options={modalOptions}
+            />
+            <Stack.Screen name="LanguageSettings" component={LanguageSettingsScreen} />
+            <Stack.Screen name="AppearanceSettings" component={AppearanceSettingsScreen} />
+            <Stack.Screen name="GainColorSettings" component={GainColorSettingsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </>
         ) : (
           <>

@@ -1,0 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryErrorState } from '~/api';
+import { useAppNavigation } from '~/navigation';
+import { Button, EmptyState, ScreenScrollView, Skeleton } from '~/ui';
+
+export function HoldingSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} className="gap-6 px-4 pt-3">
+      <View className="flex-row items-center gap-3">
+        <Skeleton className="h-10 w-10" />
+        <Skeleton className="h-4 w-32" />
+      </View>
+      <Skeleton className="h-[72px]" />
+      <Skeleton className="h-[72px]" />
+    </View>
+  );
+}
+
+/** Stands in for a holding that the portfolio `query` does not have: loading, failed or deleted. */
+export function HoldingPlaceholder({ query }: { query: UseQueryResult }) {
+  const { t } = useTranslation('holdings');
+  const navigation = useAppNavigation();
+  if (query.isPending) {
+    return <HoldingSkeleton />;
+  }
+  return (
+    <ScreenScrollView>
+      {query.data === undefined ? (
+        <QueryErrorState error={query.error} onRetry={() => query.refetch()} />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title={t('detail.missingTitle')}
+          message={t('detail.missingMessage')}
+        >
+          <Button
+            variant="secondary"
+            label={t('detail.backToPortfolio')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+          />
+        </EmptyState>
+      )}
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,13 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOffline } from '~/api';
+import { Banner } from '~/ui';
+
+/** Says why a screen's actions are disabled. */
+export function OfflineNotice() {
+  const { t } = useTranslation();
+  return useIsOffline() ? (
+    <Banner tone="warning" icon={WifiOff} message={t('offlineAction')} />
+  ) : null;
+}

@@ -82,10 +82,12 @@ def _get_label(row: Row) -> str:
 
 
 def _is_annotation(row: Row) -> bool:
-    """A total row, or a sentence alone in its row, such as a disclaimer."""
+    """A total row, or a sentence or punctuation alone in its row, such as a disclaimer."""
     label = _get_label(row)
-    is_sentence = " " in label and sum(map(bool, row.cells)) == 1
-    return is_sentence or bool(_TOTAL_LABEL_PATTERN.fullmatch(normalize_label(label)))
+    normalized_label = normalize_label(label)
+    if sum(map(bool, row.cells)) == 1 and (" " in label or not normalized_label):
+        return True
+    return bool(_TOTAL_LABEL_PATTERN.fullmatch(normalized_label))
 
 
 def resolve_confirmed_positions(items: Sequence[Mapping[str, Any]]) -> list[Position]:

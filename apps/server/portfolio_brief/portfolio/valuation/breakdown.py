@@ -36,7 +36,7 @@ class DayChangeBreakdown:
 
 def group_by_asset_class(valuation: PortfolioValuation) -> list[GroupValuation]:
     """The groups in the order of AssetClass, each with its largest row first."""
-    rows_by_class = defaultdict(list)
+    rows_by_class: dict[str, list[PositionValuation]] = defaultdict(list)
     for row in sorted(valuation.rows, key=get_size_sort_key):
         rows_by_class[row.position.instrument.asset_class].append(row)
     return [

@@ -1,5 +1,6 @@
-import type { PatchedProfileRequest } from '@portfolio-brief/api-client';
+import type { PatchedProfileRequest, QuestionRequest } from '@portfolio-brief/api-client';
 
+import { buildAnswer, buildAskQuota } from './ask-fixtures';
 import { buildReview } from './review-fixtures';
 import {
   buildInstrument,
@@ -19,6 +20,9 @@ export const DEFAULT_ROUTES: Record<string, RouteReply> = {
   'GET /profile': buildProfile(),
   'PATCH /profile': ({ body }) => buildProfile(body as PatchedProfileRequest),
   'GET /sample': buildSample(),
+  'GET /ask': { results: [], next_cursor: null },
+  'GET /ask/quota': buildAskQuota(),
+  'POST /ask': ({ body }) => buildAnswer((body as QuestionRequest).text),
   'GET /briefs': { results: [], next_cursor: null },
   'GET /briefs/schedule': { results: [] },
   'GET /connections': { is_available: true, results: [] },

@@ -1,3 +1,4 @@
+export * from '../backend/ask-fixtures';
 export * from '../backend/brief-fixtures';
 export * from '../backend/connection-fixtures';
 export { createFakeBackend, type FakeBackend } from '../backend/fake-backend';

@@ -1,6 +1,8 @@
 export { expect } from '@playwright/test';
 
 export { captureScreen, type Scene } from './capture-screen';
+export { connectBrokerage, controlFakeBrokerage, getPortalButton } from './fake-brokerage';
 export { API_URL, test } from './fixtures';
 export { VARIED_HOLDINGS } from './portfolios';
+export { openSignInPage, signInByEmailCode } from './sign-in-page';
 export type { HoldingInput, ServerApi } from './server-api';

@@ -1,4 +1,5 @@
 import { reviewCopy } from '~/review/review-copy';
+import { askCopy } from '~/ask/ask-copy';
 import { authCopy } from '~/auth/auth-copy';
 import { briefsCopy } from '~/briefs/briefs-copy';
 import { brokerageCopy } from '~/brokerage/brokerage-copy';
@@ -15,6 +16,7 @@ import { commonCopy } from './common-copy';
 
 /** Every translation namespace, with its English and Korean text. */
 export const COPY_BY_NAMESPACE = {
+  ask: askCopy,
   auth: authCopy,
   briefs: briefsCopy,
   brokerage: brokerageCopy,

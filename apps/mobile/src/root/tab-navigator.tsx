@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AskScreen } from '~/ask';
 import { BriefsScreen } from '~/briefs';
 import type { TabParamList } from '~/navigation';
 import { useBriefNotifications } from '~/notifications';
 import { HomeScreen } from '~/portfolio';
 import { useProfileSync } from '~/profile';
+import { SettingsScreen } from '~/settings';
 
 import { TabBar } from './tab-bar';
 
@@ -19,6 +21,8 @@ export function TabNavigator() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Briefs" component={BriefsScreen} />
+      <Tab.Screen name="Ask" component={AskScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,41 @@
+import { captureScreen, expect } from '../support';
+
+captureScreen('settings', async ({ page, signIn, translate, capture }) => {
+  const pressButton = (english: RegExp, korean: RegExp) =>
+    page
+      .getByRole('button', { name: translate(english, korean) })
+      .last()
+      .click();
+  const goBack = () => pressButton(/^Back$/, /^뒤로$/);
+  await signIn();
+  await page.getByRole('tab', { name: translate('Settings', '설정') }).click();
+  await expect(page.getByRole('switch')).toHaveCount(6);
+  await capture('settings');
+
+  await pressButton(/^Language/, /^언어/);
+  await capture('settings-language');
+  await goBack();
+
+  await pressButton(/^Gain and loss/, /^등락 색상/);
+  await capture('settings-gain-color');
+  await goBack();
+
+  await pressButton(/^Privacy/, /^개인정보/);
+  await capture('settings-privacy');
+  await goBack();
+
+  await page.getByText(translate('Version', '버전')).scrollIntoViewIfNeeded();
+  await capture('settings-account');
+
+  await pressButton(/^Delete account/, /^계정 삭제/);
+  await page.getByRole('textbox').fill('DELETE');
+  await capture('settings-delete-account');
+  await goBack();
+
+  await page.context().setOffline(true);
+  await page
+    .getByText(translate(/You’re offline/, /오프라인 상태/))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('settings-offline');
+});

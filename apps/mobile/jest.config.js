@@ -19,7 +19,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     clearMocks: true,
-    fakeTimers: { enableGlobally: true },
+    // React schedules its work with these, and stops for good if a pending callback is cleared.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
     roots: ['<rootDir>/src'],
     setupFilesAfterEnv: ['@portfolio-brief/dev/testing/jest-setup.js'],

@@ -4,16 +4,16 @@ from datetime import date, timedelta
 
 from portfolio_brief.briefs.content.phrases import format_phrase
 from portfolio_brief.briefs.content.story import Story
-from portfolio_brief.briefs.slots import SEOUL_TYPES
 from portfolio_brief.core.choices import BriefType, Market
 from portfolio_brief.generation.markup import join_sentences
 from portfolio_brief.generation.wording import format_date, join_list
 from portfolio_brief.markets import calendar
 
 _REGULAR_HOURS = {Market.US: calendar.NYSE_HOURS, Market.KOSPI: calendar.KRX_HOURS}
-_NEXT_US_BRIEFS: dict[str, tuple[str, str]] = {
+_NEXT_BRIEFS: dict[str, tuple[str, str]] = {
     BriefType.US_PRE: ("at midday in New York", "미국 증시가 오전 거래를 마치면"),
     BriefType.US_MID: ("after the US close", "미국 증시가 마감한 뒤에"),
+    BriefType.KR_OPEN: ("after Seoul’s close", "국내 증시가 마감한 뒤에"),
 }
 
 
@@ -70,14 +70,16 @@ def describe_coming_days(story: Story) -> str | None:
     """The next seven days' closures, which a Weekend Read has in its own section."""
     if story.slot.type == BriefType.WEEKEND:
         return None
-    return describe_week_ahead(story, story.slot.slot_date + calendar.ONE_DAY)
+    # USD/KRW has a session on every weekday.
+    next_weekday = calendar.get_next_session(Market.CASH, story.slot.slot_date).date
+    return describe_week_ahead(story, next_weekday)
 
 
 def describe_next_brief(story: Story) -> str | None:
-    """When the next US brief is due. The first brief describes the whole schedule instead."""
-    if story.slot.type == BriefType.FIRST or story.slot.type in SEOUL_TYPES:
+    """When a later brief is due. The first brief describes the whole schedule instead."""
+    if story.slot.type == BriefType.FIRST:
         return None
-    en, ko = _NEXT_US_BRIEFS.get(
+    en, ko = _NEXT_BRIEFS.get(
         story.slot.type, ("before the next US open", "다음 미국 증시 개장을 앞두고")
     )
     return story.context.translate(

@@ -60,6 +60,12 @@ describe('the summary', () => {
     expect(screen.getByRole('img', { name: /from \$1,900\.00 to \$2,040\.00/ })).toBeOnTheScreen();
   });
 
+  it('states the change over the chart', async () => {
+    await renderHome({});
+
+    expect(screen.getByText('Current holdings, past month +7.4%')).toBeOnTheScreen();
+  });
+
   it('hides every amount and quantity on request', async () => {
     const { user } = await renderHome({});
 

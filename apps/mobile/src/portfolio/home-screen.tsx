@@ -52,10 +52,7 @@ export function HomeScreen() {
     <Screen>
       <HomeToolbar />
       {portfolio === undefined ? (
-        <PortfolioPlaceholder
-          error={portfolioQuery.error}
-          onRetry={() => queryClient.invalidateQueries()}
-        />
+        <PortfolioPlaceholder error={portfolioQuery.error} onRetry={refreshHome} />
       ) : (
         <HoldingList portfolio={portfolio} onRefresh={refreshHome} onSelectHolding={openHolding}>
           <ConnectivityBanner />

@@ -1,12 +1,11 @@
 import type { Currency } from '@portfolio-brief/api-client';
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getChangeTone, useFormat } from '~/format';
-import { LineChart, Text } from '~/ui';
+import { LineChart, Span, Text } from '~/ui';
 
-import type { DatedAmount } from './value-history.rules';
+import { getChangePercent, type DatedAmount } from './value-history.rules';
 
 const CHART_HEIGHT = 68;
 
@@ -19,9 +18,11 @@ interface ValueChartProps {
 /** Keeps its height without data, so that the cards below do not move when the history arrives. */
 export function ValueChart({ points, currency, onScrub }: ValueChartProps) {
   const { t } = useTranslation('portfolio');
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatPercent } = useFormat();
   const first = points[0];
   const last = points.at(-1);
+  const changePercent = getChangePercent(points);
+  const tone = getChangeTone(changePercent);
 
   return (
     <View className="gap-1 pt-1">
@@ -29,7 +30,7 @@ export function ValueChart({ points, currency, onScrub }: ValueChartProps) {
         {first && last && (
           <LineChart
             values={points.map(({ amount }) => Number(amount))}
-            tone={getChangeTone(Big(last.amount).minus(first.amount))}
+            tone={tone}
             height={CHART_HEIGHT}
             accessibilityLabel={t('chartSummary', {
               first: formatMoney(first.amount, currency),
@@ -40,7 +41,12 @@ export function ValueChart({ points, currency, onScrub }: ValueChartProps) {
         )}
       </View>
       <Text variant="tag" weight="regular" tone="secondary">
-        {t('chartCaption')}
+        {t('chartCaption')}{' '}
+        {changePercent !== null && (
+          <Span tone={tone} weight="semibold" isNumeric>
+            {formatPercent(changePercent, { isSigned: true, decimals: 1 })}
+          </Span>
+        )}
       </Text>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { Currency, HistoryPoint } from '@portfolio-brief/api-client';
+import Big from 'big.js';
 
 import { selectAmount } from '~/format';
 
@@ -13,4 +14,14 @@ export function selectHistory(history: readonly HistoryPoint[], currency: Curren
     const amount = selectAmount(value, currency);
     return amount === null ? [] : [{ date, amount }];
   });
+}
+
+/** The change from the first point to the last, in percent, or null when it has no base. */
+export function getChangePercent(points: readonly DatedAmount[]): Big | null {
+  const first = points[0];
+  const last = points.at(-1);
+  if (first === undefined || last === undefined || Big(first.amount).eq(0)) {
+    return null;
+  }
+  return Big(last.amount).div(first.amount).minus(1).times(100);
 }

@@ -38,18 +38,25 @@ export function getDevEnvironment(): StackEnvironment {
   };
 }
 
-/** A stack with its own database, Redis keys, files and ports, so it runs beside `npm run dev`. */
-export function getEndToEndEnvironment(): StackEnvironment & { AUDIO_DIRECTORY: string } {
-  const basePort = Number(process.env.E2E_BASE_PORT ?? 18000);
+/** A database, Redis keys and an audio directory that never overlap with the dev data. */
+export function getIsolatedStorage(nameSuffix: string) {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  databaseUrl.pathname += '_e2e';
+  databaseUrl.pathname += `_${nameSuffix}`;
   const databaseName = databaseUrl.pathname.slice(1);
-  const publicUrl = `http://localhost:${basePort}`;
   return {
-    DJANGO_SETTINGS_MODULE: 'dev.testing_settings',
     DATABASE_URL: databaseUrl.href,
     REDIS_KEY_PREFIX: databaseName,
     AUDIO_DIRECTORY: path.join(SERVER_DIRECTORY, 'var', databaseName),
+  };
+}
+
+/** A stack with its own storage and ports, so it runs beside `npm run dev`. */
+export function getEndToEndEnvironment(): StackEnvironment & { AUDIO_DIRECTORY: string } {
+  const basePort = Number(process.env.E2E_BASE_PORT ?? 18000);
+  const publicUrl = `http://localhost:${basePort}`;
+  return {
+    DJANGO_SETTINGS_MODULE: 'dev.testing_settings',
+    ...getIsolatedStorage('e2e'),
     API_HOST: '127.0.0.1',
     API_PORT: String(basePort),
     PREVIEW_PORT: String(basePort + 1),

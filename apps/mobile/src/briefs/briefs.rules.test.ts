@@ -1,0 +1,52 @@
+import { getBarLayout, getListenMinutes, getSpokenIndex } from './briefs.rules';
+
+const TIMINGS = [
+  { start: 4, end: 19.5 },
+  { start: 20, end: 45 },
+];
+
+function layOutAmounts(...amounts: string[]) {
+  return getBarLayout(amounts.map((amount) => ({ label: 'NVDA', amount, currency: 'USD' })));
+}
+
+describe('getSpokenIndex', () => {
+  it.each([
+    [0, -1],
+    [4, 0],
+    [19.7, 0],
+    [19.98, 1],
+    [45, 1],
+  ])('at %d seconds is %d', (positionSeconds, expectedIndex) => {
+    expect(getSpokenIndex(TIMINGS, positionSeconds)).toBe(expectedIndex);
+  });
+});
+
+describe('getListenMinutes', () => {
+  it.each([
+    [20, 1],
+    [89, 1],
+    [90, 2],
+  ])('rounds %d seconds to %d', (durationSeconds, expectedMinutes) => {
+    expect(getListenMinutes(durationSeconds)).toBe(expectedMinutes);
+  });
+});
+
+describe('getBarLayout', () => {
+  it('puts gains and losses on one scale, on either side of the axis', () => {
+    expect(layOutAmounts('300', '-100')).toEqual({
+      axis: 0.25,
+      extents: [
+        { start: 0.25, width: 0.75 },
+        { start: 0, width: 0.25 },
+      ],
+    });
+  });
+
+  it('puts the axis at the right edge when every amount is a loss', () => {
+    expect(layOutAmounts('-50', '-100').axis).toBe(1);
+  });
+
+  it('gives an amount of 0 no width', () => {
+    expect(layOutAmounts('0')).toEqual({ axis: 0, extents: [{ start: 0, width: 0 }] });
+  });
+});

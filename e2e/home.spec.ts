@@ -121,6 +121,7 @@ test('the cache of one account is not shown to the next user', async ({ page, ap
   await expect.poll(() => readStorage(page)).toContain('WMT');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Sample portfolio')).toBeVisible();
   await disconnectServer(page);
 

@@ -1,8 +1,13 @@
+import type { Portfolio } from '@portfolio-brief/api-client';
+
 import { API_URL, captureScreen, expect, VARIED_HOLDINGS, type Scene } from '../support';
 
-async function waitForChart({ page, translate }: Scene): Promise<void> {
-  const chart = page.getByRole('img', { name: translate(/past month/, /최근 1개월/) });
-  await expect(chart.locator('svg')).toBeVisible();
+function getChart({ page, translate }: Scene) {
+  return page.getByRole('img', { name: translate(/past month/, /최근 1개월/) });
+}
+
+async function waitForChart(scene: Scene): Promise<void> {
+  await expect(getChart(scene).locator('svg')).toBeVisible();
 }
 
 captureScreen('Sample Home and Sign-in', async (scene) => {
@@ -35,6 +40,14 @@ captureScreen('Home', async (scene) => {
   await waitForChart(scene);
   await capture('home');
 
+  const chart = getChart(scene);
+  await chart.hover({ position: { x: 250, y: 30 } });
+  await page.mouse.down();
+  await chart.hover({ position: { x: 200, y: 30 } });
+  await chart.hover({ position: { x: 150, y: 30 } });
+  await capture('home-scrubbed');
+  await page.mouse.up();
+
   await page.context().setOffline(true);
   await expect(page.getByText(translate(/You’re offline/, /오프라인/))).toBeVisible();
   await capture('home-offline');
@@ -57,6 +70,26 @@ captureScreen('Home with extreme amounts', async (scene) => {
 
   await page.getByText(translate('Korean won', /원화|대한민국 원/)).scrollIntoViewIfNeeded();
   await capture('home-extreme-rows');
+});
+
+captureScreen('Home with missing and delayed prices', async (scene) => {
+  const { page, api, signIn, translate, capture } = scene;
+  await api.importHoldings(VARIED_HOLDINGS.filter(({ market }) => !market.startsWith('KOS')));
+  const portfolio = await api.send<Portfolio>('GET', '/portfolio');
+  const holdings = portfolio.holdings.map((holding) =>
+    holding.symbol === 'AAPL'
+      ? { ...holding, quote: null, day_change_pct: null, value: { usd: null, krw: null } }
+      : { ...holding, quote: holding.quote && { ...holding.quote, as_of: '2020-01-02T15:00:00Z' } },
+  );
+  await page.route(`${API_URL}/portfolio`, (route) =>
+    route.fulfill({ json: { ...portfolio, holdings, is_complete: false } }),
+  );
+  await signIn();
+  await waitForChart(scene);
+  await capture('home-partial');
+
+  await page.getByText(translate('US dollar', '미국 달러')).scrollIntoViewIfNeeded();
+  await capture('home-partial-rows');
 });
 
 captureScreen('Home while loading and after an error', async (scene) => {

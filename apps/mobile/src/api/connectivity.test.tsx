@@ -20,7 +20,7 @@ async function renderLoadedHome() {
 }
 
 async function restartOffline(app: { unmount: () => void }) {
-  await advanceTime(60_000 - 1);
+  await advanceTime(1_000);
   app.unmount();
   const backend = createFakeBackend();
   backend.setReachable(false);

@@ -42,6 +42,8 @@ export async function startQueryPersistence(queryClient: QueryClient): Promise<(
   };
   // The library discards an unreadable cache and then rethrows. The app starts without it.
   await persistQueryClientRestore(options).catch(() => undefined);
+  // Even a recent value is refetched, because the request also detects an unreachable server.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
 
   const unsubscribeFromCache = persistQueryClientSubscribe(options);
   const unsubscribeFromSession = useSession.subscribe((session, previousSession) => {

@@ -28,6 +28,7 @@ export function DayChange({ portfolio, currency }: DayChangeProps) {
     return null;
   }
 
+  const canOpenBreakdown = hasBreakdown(portfolio, currency);
   const amountText = format.formatMoney(change, currency, { isSigned: true });
   const percentText = format.formatPercent(percent, { isSigned: true });
   const content = (
@@ -35,13 +36,16 @@ export function DayChange({ portfolio, currency }: DayChangeProps) {
       <Text weight="semibold" tone={getChangeTone(change)} isNumeric>
         {percent === null ? amountText : `${amountText} (${percentText})`}
       </Text>
-      <Text variant="caption" tone="secondary">
-        {format.formatDateRange(getDayChangeDates(portfolio, currency))}
-      </Text>
+      <View className="flex-row items-center gap-0.5">
+        <Text variant="caption" tone="secondary">
+          {format.formatDateRange(getDayChangeDates(portfolio, currency))}
+        </Text>
+        {canOpenBreakdown && <Icon icon={ChevronRight} size={14} tone="secondary" />}
+      </View>
     </>
   );
 
-  if (!hasBreakdown(portfolio, currency)) {
+  if (!canOpenBreakdown) {
     return <View className={LINE_CLASS_NAME}>{content}</View>;
   }
   return (
@@ -54,7 +58,6 @@ export function DayChange({ portfolio, currency }: DayChangeProps) {
         className={`${LINE_CLASS_NAME} z-10 -my-3 py-3 active:opacity-60`}
       >
         {content}
-        <Icon icon={ChevronRight} size={14} tone="secondary" />
       </Pressable>
       <DayChangeSheet
         portfolio={portfolio}

@@ -14,7 +14,7 @@ import { Screen } from '~/ui';
 import { EmptyHome } from './empty-home';
 import { HoldingList } from './holding-list';
 import { HomeToolbar } from './home-toolbar';
-import { LIVE_QUERY_OPTIONS, useCachedAt } from './live-query';
+import { HISTORY_QUERY_OPTIONS, LIVE_QUERY_OPTIONS, useCachedAt } from './live-query';
 import { PortfolioPlaceholder } from './portfolio-placeholder';
 import { PortfolioSummary } from './portfolio-summary';
 import { useFirstHoldingPrompt } from './use-first-holding-prompt';
@@ -29,7 +29,7 @@ export function HomeScreen() {
   const queryClient = useQueryClient();
   const syncConnections = useSyncConnections();
   const portfolioQuery = useGetPortfolio({ query: LIVE_QUERY_OPTIONS });
-  const historyQuery = useGetPortfolioHistory();
+  const historyQuery = useGetPortfolioHistory({ query: HISTORY_QUERY_OPTIONS });
   const cachedAt = useCachedAt(portfolioQuery);
   const portfolio = portfolioQuery.data;
   useFirstHoldingPrompt(portfolio);

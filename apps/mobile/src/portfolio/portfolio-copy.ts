@@ -83,7 +83,7 @@ const ko: typeof en = {
   },
   sample: {
     title: '샘플 포트폴리오',
-    message: '로그인하고 내 자산을 확인하세요',
+    message: '로그인하고 내 자산 보기',
     signIn: '로그인',
   },
 };

@@ -45,11 +45,15 @@ export function PortfolioSummary(props: PortfolioSummaryProps) {
         )}
       </View>
       <AmountHeadline>{format.formatMoney(total, currency)}</AmountHeadline>
-      {scrubbedPoint ? (
-        <Text tone="secondary">{format.formatDate(scrubbedPoint.date, 'weekday')}</Text>
-      ) : (
+      {/* The date covers the day change, so that the chart does not move under the finger. */}
+      <View>
         <DayChange portfolio={portfolio} currency={currency} />
-      )}
+        {scrubbedPoint && (
+          <View className="absolute inset-0 z-20 bg-background">
+            <Text tone="secondary">{format.formatDate(scrubbedPoint.date, 'weekday')}</Text>
+          </View>
+        )}
+      </View>
       {!portfolio.is_complete && (
         <Text variant="caption" tone="warning" className="pt-1">
           {t('incomplete')}

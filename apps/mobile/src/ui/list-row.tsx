@@ -3,8 +3,8 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './text';
 
-/** From this text size on, `trailing` moves under the title, because both no longer fit a line. */
-const STACKED_FONT_SCALE = 1.4;
+/** With less width left for the title, at the default text size, `trailing` wraps below it. */
+const MIN_TITLE_WIDTH = 92;
 const ROW_CLASS_NAME = 'min-h-[62px] flex-row items-center gap-3 py-2.5';
 
 interface ListRowProps {
@@ -27,25 +27,26 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: ListRowProps) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text weight="semibold" numberOfLines={2} className="shrink">
-            {title}
-          </Text>
-          {tags}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+        <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Text weight="semibold" numberOfLines={2} className="shrink">
+              {title}
+            </Text>
+            {tags}
+          </View>
+          {subtitle !== undefined && (
+            <Text variant="caption" tone="secondary">
+              {subtitle}
+            </Text>
+          )}
         </View>
-        {subtitle !== undefined && (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        )}
-        {isStacked && trailing}
+        {trailing}
       </View>
-      {!isStacked && trailing}
     </>
   );
 

@@ -1,5 +1,6 @@
 import type { Holding } from '@portfolio-brief/api-client';
 import {
+  advanceTime,
   buildHolding,
   buildPortfolio,
   buildQuote,
@@ -82,6 +83,7 @@ describe('Holding Detail', () => {
     await renderDetail();
     const chart = await screen.findByLabelText(/^Price from/);
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+    await advanceTime(0);
     const { onUpdate } = (getByGestureTestId('chart-scrub') as PanGesture).handlers;
 
     act(() => onUpdate?.({ x: 150 } as Parameters<typeof onUpdate>[0]));

@@ -141,6 +141,7 @@ describe('adding a holding', () => {
     backend.respond('POST /holdings', neverRespond);
     await save();
     await advanceTime(8000);
+    await screen.findByText(/taking too long/);
 
     await save();
 

@@ -31,7 +31,8 @@ export class ServerApi {
       headers: { Authorization: `Bearer ${this.token}` },
       failOnStatusCode: true,
     });
-    return (response.status() === 204 ? undefined : await response.json()) as Body;
+    const text = await response.text();
+    return (text === '' ? undefined : JSON.parse(text)) as Body;
   }
 
   async addHoldings(...holdings: HoldingInput[]): Promise<void> {

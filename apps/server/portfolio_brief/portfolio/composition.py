@@ -69,13 +69,15 @@ def analyze_composition(entries: Sequence[InstrumentValuation]) -> Composition:
     }
     held_classes = {instrument.asset_class for instrument in instruments}
     held_sectors = {sector for fractions in sector_fractions.values() for sector in fractions}
+    asset_classes = _sum_shares((item.asset_class, weight) for item, weight in weights.items())
+    sector_weights = [
+        (sector, weight * fraction)
+        for item, weight in weights.items()
+        for sector, fraction in sector_fractions[item].items()
+    ]
     return Composition(
-        asset_classes=_sum_shares((item.asset_class, weight) for item, weight in weights.items()),
-        sectors=_sum_shares(
-            (sector, weight * fraction)
-            for item, weight in weights.items()
-            for sector, fraction in sector_fractions[item].items()
-        ),
+        asset_classes=asset_classes,
+        sectors=_sum_sector_shares(sector_weights, asset_classes),
         currencies=_sum_shares((item.currency, weight) for item, weight in weights.items()),
         overlaps=sorted(_find_overlaps(weights, funds), key=lambda item: -item.total_weight_pct),
         missing_asset_classes=[key for key in AssetClass.values if key not in held_classes],
@@ -98,12 +100,25 @@ def _get_sector_fractions(instrument: Instrument, fund: FundData | None) -> dict
     return {**known, NonSector.UNCLASSIFIED: 1 - coverage}
 
 
-def _sum_shares(keyed_weights: Iterable[tuple[str, Decimal]]) -> list[Share]:
+def _sum_sector_shares(
+    sector_weights: Iterable[tuple[str, Decimal]], asset_classes: Sequence[Share]
+) -> list[Share]:
+    """Crypto and cash keep their asset class's rounding, so that both allocations agree."""
+    shared = [share for share in asset_classes if share.key in NonSector.values]
+    shared_keys = {share.key for share in shared}
+    stock_shares = _sum_shares(
+        ((key, weight) for key, weight in sector_weights if key not in shared_keys),
+        total_pct=100 - sum(share.rounded_pct for share in shared),
+    )
+    return sorted([*stock_shares, *shared], key=lambda share: -share.weight_pct)
+
+
+def _sum_shares(keyed_weights: Iterable[tuple[str, Decimal]], total_pct: int = 100) -> list[Share]:
     totals: dict[str, Decimal] = defaultdict(Decimal)
     for key, weight_pct in keyed_weights:
         totals[str(key)] += weight_pct
     keys = sorted(totals, key=lambda key: (-totals[key], key))
-    rounded_weights = round_to_total([totals[key] for key in keys], Decimal(100), 0)
+    rounded_weights = round_to_total([totals[key] for key in keys], Decimal(total_pct), 0)
     return [
         Share(key, totals[key], int(rounded_weight))
         for key, rounded_weight in zip(keys, rounded_weights, strict=True)

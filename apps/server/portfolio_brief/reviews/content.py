@@ -87,10 +87,10 @@ def write_review_text(
             HEADING_PREFIX + context.translate(en="What you own", ko="무엇을 가지고 있나요"),
             join_sentences(
                 describe_asset_classes(context, composition, observation),
-                describe_sectors(context, composition, observation),
-                describe_currencies(context, composition, observation),
                 _describe_unpriced(context, unpriced),
             ),
+            describe_sectors(context, composition, observation),
+            describe_currencies(context, composition, observation),
             HEADING_PREFIX
             + context.translate(en="How concentrated it is", ko="얼마나 쏠려 있나요"),
             describe_concentration(context, concentration, observation),

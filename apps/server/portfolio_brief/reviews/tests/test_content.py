@@ -67,6 +67,18 @@ def test_three_equal_shares_add_up_to_100(user):
     assert sorted(read_allocation(user, "asset_class").values()) == [33, 33, 34]
 
 
+def test_cash_shows_the_same_percentage_by_asset_class_and_by_sector(user):
+    set_fx_rate("1")
+    hold(user, "AAPL", 617)
+    hold(user, "005930", 177, "KOSPI")
+    hold(user, "BTC", 140, "CRYPTO")
+    hold(user, "USD", 66, "CASH")
+
+    percentages = [read_allocation(user, name)["cash"] for name in ("asset_class", "sector")]
+
+    assert percentages == [6, 6]
+
+
 def test_currency_allocation_converts_won_at_the_rate(user):
     set_fx_rate("1400")
     hold(user, "USD", 300, "CASH")
@@ -95,7 +107,7 @@ def test_company_held_directly_and_through_a_fund_is_named(user):
     hold(user, "VOO", 80)
     hold(user, "AAPL", 20)
 
-    overlap = read_text(user).split("\n\n")[4]
+    overlap = read_text(user).split("\n\n")[-3]
 
     assert all(part in overlap for part in ["Apple", "Vanguard S&P 500 ETF", "28%"])
 

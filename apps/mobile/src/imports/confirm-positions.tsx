@@ -2,27 +2,16 @@ import type { PositionPreview, SkippedRow } from '@portfolio-brief/api-client';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useIsOffline } from '~/api';
-import {
-  Button,
-  Card,
-  Footer,
-  IconTile,
-  InlineError,
-  ListCard,
-  ListRow,
-  OptionRow,
-  SectionHeader,
-  Text,
-} from '~/ui';
+import { Button, Card, Footer, IconTile, InlineError, ListCard, ListRow, Text } from '~/ui';
 
 import {
   getManualHoldingIds,
   type ImportSelection,
   type OverlapChoice,
 } from './confirm-positions.rules';
+import { OverlapOptions } from './overlap-options';
 import { PositionList } from './position-list';
 
 interface ConfirmPositionsProps {
@@ -90,20 +79,12 @@ export function ConfirmPositions(props: ConfirmPositionsProps) {
           </Card>
         )}
         {overlapIds.length > 0 && (
-          <View role="radiogroup" className="gap-2">
-            <SectionHeader title={t('overlap.title', { count: overlapIds.length })} />
-            <ListCard>
-              {overlapChoices.map((option) => (
-                <OptionRow
-                  key={option}
-                  label={t(`overlap.${option}.label`)}
-                  caption={t(`overlap.${option}.caption`)}
-                  isSelected={option === choice}
-                  onPress={() => setChoice(option)}
-                />
-              ))}
-            </ListCard>
-          </View>
+          <OverlapOptions
+            overlapCount={overlapIds.length}
+            options={overlapChoices}
+            choice={choice}
+            onChange={setChoice}
+          />
         )}
       </PositionList>
       <Footer>

@@ -40,7 +40,9 @@ const findConfirmButton = () => screen.findByRole('button', { name: 'Import 1 po
 it('shows the positions without saving them', async () => {
   const { backend } = await pickFile(buildPreview());
 
-  expect(await screen.findByLabelText('AAPL, 10 shares, $2,040.00, Cost $150.00')).toBeVisible();
+  expect(
+    await screen.findByLabelText('AAPL, 10 shares, $2,040.00, Avg cost $150.00'),
+  ).toBeVisible();
   expect(backend.getRequests(CONFIRM_ROUTE)).toEqual([]);
 });
 

@@ -5,7 +5,8 @@ const en = {
   confirmTitle: 'Confirm positions',
   prompt: {
     title: 'Bring in your positions',
-    message: 'Use a CSV file from your brokerage or a spreadsheet. You’ll check it before saving.',
+    message:
+      'Use a CSV file from your brokerage or a spreadsheet. Nothing is saved until you’ve checked it.',
     columnsTitle: 'Columns we look for',
     optional: 'optional',
     columns: {
@@ -26,7 +27,7 @@ const en = {
   skippedTitle_one: '1 left out',
   skippedTitle_other: '{{count}} left out',
   rowNumber: 'Row {{number}}',
-  cost: 'Cost {{cost}}',
+  cost: 'Avg cost {{cost}}',
   noCost: 'Cost unknown',
   alsoSynced: 'You also have {{quantity}} synced. Both will count.',
   confirm_one: 'Import 1 position',

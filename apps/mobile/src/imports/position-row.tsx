@@ -54,7 +54,7 @@ export function PositionRow({ position, choice, isSyncedQuantityShown }: Positio
       <ListRow
         leading={<InstrumentAvatar instrument={position} />}
         title={title}
-        subtitle={quantity}
+        subtitle={quantity === value ? t('common:assetClasses.cash') : quantity}
         trailing={
           <View className="items-end gap-0.5">
             <Text weight="semibold" tone={amount === null ? 'secondary' : undefined} isNumeric>

@@ -2,6 +2,7 @@ import {
   importHoldings,
   previewHoldingsImport,
   type ImportPreview,
+  type RequestOptions,
 } from '@portfolio-brief/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,8 @@ import type { ImportSelection } from './confirm-positions.rules';
 import { FileTooLargeError, useImportErrorMessage } from './use-import-error-message';
 
 const MAX_FILE_BYTES = 1024 * 1024;
-/** Longer than the default, because the server looks up the file's symbols and prices. */
-const IMPORT_TIMEOUT_MS = 60_000;
+/** A longer timeout than the default, because the server looks up the file's symbols and prices. */
+const REQUEST_OPTIONS: RequestOptions = { timeoutMs: 60_000 };
 
 interface FilePreview extends ImportPreview {
   fileName: string;
@@ -33,7 +34,7 @@ async function previewFile({ name, content }: PickedFile): Promise<FilePreview> 
   if (content.size > MAX_FILE_BYTES) {
     throw new FileTooLargeError(`The file has ${content.size} bytes, over ${MAX_FILE_BYTES}`);
   }
-  const preview = await previewHoldingsImport({ file: content }, { timeoutMs: IMPORT_TIMEOUT_MS });
+  const preview = await previewHoldingsImport({ file: content }, REQUEST_OPTIONS);
   return { ...preview, fileName: name, idempotencyKey: createIdempotencyKey() };
 }
 
@@ -53,7 +54,7 @@ function sendConfirmation({ preview, selection }: Confirmation): Promise<void> {
       replaced_holding_ids: selection.replacedHoldingIds,
       removed_holding_ids: selection.removedHoldingIds,
     },
-    { timeoutMs: IMPORT_TIMEOUT_MS, headers: { 'Idempotency-Key': preview.idempotencyKey } },
+    { ...REQUEST_OPTIONS, headers: { 'Idempotency-Key': preview.idempotencyKey } },
   );
 }
 

@@ -21,6 +21,7 @@ export function buildSource(overrides: Partial<Source> = {}): Source {
     title: 'Chipmakers climb on data center orders',
     source: 'Sample Wire',
     published_at: '2027-01-08T16:00:00Z',
+    published_date: '2027-01-08',
     url: 'https://news.example.com/chipmakers',
     ...overrides,
   };

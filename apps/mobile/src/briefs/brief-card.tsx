@@ -4,6 +4,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
+import { useIsOffline } from '~/api';
 import { useFormat } from '~/format';
 import { PlayButton, useTrackPlayback, useTrackPrefetch } from '~/player';
 import { useColors } from '~/theme';
@@ -17,13 +18,14 @@ import { useBriefTrack } from './use-brief-track';
 export function BriefCard({ brief: listedBrief }: { brief: Brief }) {
   const { t } = useTranslation(['briefs', 'common']);
   const { formatDate } = useFormat();
+  const isOffline = useIsOffline();
   const openBrief = useOpenBrief();
   const brief = useBriefWithAudio(listedBrief);
   const track = useBriefTrack(brief);
   const { isDownloaded } = useTrackPlayback(track);
   useTrackPrefetch(track);
 
-  const isPreparing = brief.audio_status === 'pending';
+  const isPreparing = brief.audio_status === 'pending' && !isOffline;
   const caption = `${t(`common:briefTypes.${brief.type}`)} · ${formatDate(brief.slot_date, 'weekday')}`;
   const listenTime =
     track && t('listenMinutes', { minutes: getListenMinutes(track.durationSeconds) });

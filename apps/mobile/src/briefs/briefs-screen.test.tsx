@@ -37,7 +37,7 @@ describe('Briefs', () => {
 
     await renderApp({ backend, tab: 'Briefs' });
 
-    expect(await screen.findByText('Next: Seoul open, Sun 7:15 PM')).toBeOnTheScreen();
+    expect(await screen.findByText('Next: Seoul open, Sunday 7:15 PM')).toBeOnTheScreen();
   });
 
   it('loads the next page', async () => {

@@ -8,8 +8,8 @@ export interface BriefSection {
   data: Brief[];
 }
 
-/** Positions along a bar's row, as fractions of its width. */
-export interface BarExtent {
+/** `start` and `width` are fractions of the chart's width. */
+interface Bar extends Contribution {
   start: number;
   width: number;
 }
@@ -44,16 +44,17 @@ export function getSpokenIndex(
 /** Lays the bars out on one scale: losses extend left of `axis`, and gains right of it. */
 export function getBarLayout(contributions: readonly Contribution[]): {
   axis: number;
-  extents: BarExtent[];
+  bars: Bar[];
 } {
   const amounts = contributions.map(({ amount }) => Number(amount));
   const minimum = Math.min(0, ...amounts);
   const range = Math.max(0, ...amounts) - minimum || 1;
   return {
     axis: Math.abs(minimum) / range,
-    extents: amounts.map((amount) => ({
-      start: (Math.min(amount, 0) - minimum) / range,
-      width: Math.abs(amount) / range,
+    bars: contributions.map((contribution) => ({
+      ...contribution,
+      start: (Math.min(Number(contribution.amount), 0) - minimum) / range,
+      width: Math.abs(Number(contribution.amount)) / range,
     })),
   };
 }

@@ -32,7 +32,7 @@ export function DatedParagraph({
   const openSource = useOpenSource();
 
   const formatSegment = (segment: Segment) =>
-    segment.kind === 'figure' ? formatFigureLabel(segment.figure, segment.text) : segment.text;
+    segment.kind === 'figure' ? formatFigureLabel(segment) : segment.text;
 
   // A screen reader reads the paragraph as one element, and offers its references as actions.
   const actionsById = new Map<string, { label: string; run: () => void }>();

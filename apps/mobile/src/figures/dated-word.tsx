@@ -1,7 +1,7 @@
 import type { Source } from '@portfolio-brief/api-client';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '~/ui';
+import { Span, Text } from '~/ui';
 
 import type { FigureSegment, Word } from './stored-text.rules';
 import { getFigureTone, useFigureFormat } from './use-figure-format';
@@ -10,6 +10,8 @@ export type TextVariant = 'reading' | 'body' | 'heading';
 
 // An ordinary space has no width at the end of a `Text`.
 const NO_BREAK_SPACE = '\u00A0';
+// Not blue, which is the color of a loss in the Korean convention.
+const LINK_STYLE = { textDecorationLine: 'underline' } as const;
 const FIGURE_HIT_SLOP = { top: 10, bottom: 10 };
 
 interface DatedWordProps {
@@ -34,7 +36,7 @@ export function DatedWord({
     const space = index === word.length - 1 ? NO_BREAK_SPACE : '';
     if (segment.kind !== 'figure') {
       const linkProps = segment.kind === 'source' && {
-        tone: 'accent' as const,
+        style: LINK_STYLE,
         onPress: () => onSourcePress(segment.source),
       };
       return (
@@ -43,18 +45,21 @@ export function DatedWord({
         </Text>
       );
     }
-    const { figure, text } = segment;
+    const { figure, text, suffix } = segment;
     return (
       <Pressable
         key={index}
         role="button"
-        aria-label={formatFigureLabel(figure, text)}
+        aria-label={formatFigureLabel(segment)}
         hitSlop={FIGURE_HIT_SLOP}
         onPress={() => onFigurePress(segment)}
         className="max-w-full flex-row flex-wrap items-center active:opacity-60"
       >
-        <Text {...textProps} weight="semibold" tone={getFigureTone(figure)}>
-          {formatFigureValue(figure, text) + NO_BREAK_SPACE}
+        <Text {...textProps}>
+          <Span weight="semibold" tone={getFigureTone(figure)}>
+            {formatFigureValue(figure, text)}
+          </Span>
+          {suffix + NO_BREAK_SPACE}
         </Text>
         <View className={`rounded-md px-1.5 py-px ${isHighlighted ? 'bg-card' : 'bg-fill'}`}>
           <Text variant="tag" weight="regular" tone="secondary">

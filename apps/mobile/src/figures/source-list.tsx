@@ -9,14 +9,14 @@ import { Icon, Text } from '~/ui';
 import { useOpenSource } from './use-open-source';
 
 export function SourceList({ sources }: { sources: readonly Source[] }) {
-  const { formatTimestamp } = useFormat();
+  const { formatDate } = useFormat();
   const openSource = useOpenSource();
 
   return (
     <View>
       {sources.map((source) => {
         const isLink = isHttpUrl(source.url);
-        const caption = `${source.source} · ${formatTimestamp(source.published_at, 'date')}`;
+        const caption = `${source.source} · ${formatDate(source.published_date, 'short')}`;
         return (
           <Pressable
             key={source.id}

@@ -22,14 +22,15 @@ describe('parseStoredText', () => {
 
   it('keeps punctuation in the word of the figure that it follows', () => {
     expect(parseBody('Up [3.4%](figure:f1).')[0]?.words[1]).toEqual([
-      { kind: 'figure', text: '3.4%', figure },
+      { kind: 'figure', text: '3.4%', suffix: '', figure },
       { kind: 'text', text: '.' },
     ]);
   });
 
-  it('keeps a Korean particle in the word of its figure', () => {
-    expect(getWordTexts('총 자산은 [62,581달러](figure:f1)예요.')).toEqual([
-      ['총', '자산은', '62,581달러예요.'],
+  it('attaches a Korean ending to its figure', () => {
+    expect(parseBody('총자산은 [62,581달러](figure:f1)예요.')[0]?.words[1]).toEqual([
+      { kind: 'figure', text: '62,581달러', suffix: '예요', figure },
+      { kind: 'text', text: '.' },
     ]);
   });
 

@@ -5,6 +5,8 @@ import { isHttpUrl } from '~/services';
 export interface FigureSegment {
   kind: 'figure';
   text: string;
+  /** A Korean particle or ending attached to the figure. The date comes after it. */
+  suffix: string;
   figure: Figure;
 }
 
@@ -26,7 +28,7 @@ export interface Paragraph {
 }
 
 const HEADING_PREFIX = '## ';
-const REFERENCE_PATTERN = /\[([^[\]]*)\]\((?:figure|source):([fs]\d+)\)/g;
+const REFERENCE_PATTERN = /\[([^[\]]*)\]\((?:figure|source):([fs]\d+)\)([가-힣]*)/g;
 
 /** Returns one paragraph per block of `body`, so an index here is also an index into its timings. */
 export function parseStoredText(storedText: StoredText): Paragraph[] {
@@ -41,10 +43,10 @@ function parseSegments(text: string, storedText: StoredText): Segment[] {
   const segments: Segment[] = [];
   let offset = 0;
   for (const match of text.matchAll(REFERENCE_PATTERN)) {
-    const [reference, label = '', id = ''] = match;
+    const [reference, label = '', id = '', suffix = ''] = match;
     segments.push(
       { kind: 'text', text: text.slice(offset, match.index) },
-      resolveReference(label, id, storedText),
+      ...resolveReference({ text: label, id, suffix }, storedText),
     );
     offset = match.index + reference.length;
   }
@@ -52,13 +54,18 @@ function parseSegments(text: string, storedText: StoredText): Segment[] {
 }
 
 /** A reference to an unknown id, or to a source without an HTTP(S) URL, is plain text. */
-function resolveReference(text: string, id: string, { figures, sources }: StoredText): Segment {
+function resolveReference(
+  { text, id, suffix }: { text: string; id: string; suffix: string },
+  { figures, sources }: StoredText,
+): Segment[] {
   const figure = figures.find((candidate) => candidate.id === id);
-  if (figure) return { kind: 'figure', text, figure };
+  if (figure) return [{ kind: 'figure', text, suffix, figure }];
   const source = sources?.find((candidate) => candidate.id === id);
-  return source && isHttpUrl(source.url)
-    ? { kind: 'source', text, source }
-    : { kind: 'text', text };
+  if (!source || !isHttpUrl(source.url)) return [{ kind: 'text', text: text + suffix }];
+  return [
+    { kind: 'source', text, source },
+    { kind: 'text', text: suffix },
+  ];
 }
 
 function groupIntoWords(segments: Segment[]): Word[] {

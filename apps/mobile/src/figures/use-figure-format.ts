@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { getChangeTone, HIDDEN_AMOUNT, useFormat } from '~/format';
 import type { Tone } from '~/ui';
 
+import type { FigureSegment } from './stored-text.rules';
+
 export function getFigureTone(figure: Figure): Tone {
   const tone = figure.is_signed ? getChangeTone(figure.value) : 'secondary';
   return tone === 'secondary' ? 'foreground' : tone;
 }
 
-/** In each function, `text` is the figure as the stored text writes it. */
 export function useFigureFormat() {
   const { t } = useTranslation('figures');
   const { areAmountsHidden, formatDate, formatDateRange } = useFormat();
@@ -28,9 +29,9 @@ export function useFigureFormat() {
   return {
     formatFigureDate,
     formatFigureValue: (figure: Figure, text: string) => (isHidden(figure) ? HIDDEN_AMOUNT : text),
-    formatFigureLabel: (figure: Figure, text: string) =>
+    formatFigureLabel: ({ figure, text, suffix }: FigureSegment) =>
       t('datedFigure', {
-        value: isHidden(figure) ? t('hiddenAmount') : text,
+        value: (isHidden(figure) ? t('hiddenAmount') : text) + suffix,
         date: formatFigureDate(figure),
       }),
   };

@@ -92,7 +92,7 @@ function SkipButton({ offsetSeconds, disabled, onSkip }: SkipButtonProps) {
       onPress={() => onSkip(offsetSeconds)}
       className={`h-11 w-11 items-center justify-center active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
-      <Glyph size={34} strokeWidth={1.5} color={colors.foreground} />
+      <Glyph size={38} strokeWidth={1.4} color={colors.foreground} />
       <Text variant="tag" weight="bold" allowFontScaling={false} className="absolute">
         {seconds}
       </Text>

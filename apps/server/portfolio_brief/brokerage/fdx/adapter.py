@@ -149,5 +149,5 @@ def _parse_json(response: httpx.Response) -> Any:
         raise ExternalServiceError(f"The aggregator returned HTTP {response.status_code}.")
     try:
         return response.json(parse_float=Decimal)
-    except ValueError as error:
+    except (ValueError, ArithmeticError, RecursionError) as error:
         raise ExternalServiceError("The aggregator's response is not JSON.") from error

@@ -10,6 +10,8 @@ from portfolio_brief.core.http import ExternalServiceError
 
 Payload = dict[str, Any]
 
+# Wide enough for the residue of float arithmetic, such as 2.7755575615628914e-17.
+MAX_DIGIT_COUNT = 60
 MAX_TOKEN_LIFETIME_SECONDS = 100 * 365 * 24 * 3600
 
 
@@ -19,12 +21,7 @@ def _build_optional_text() -> serializers.CharField:
 
 def _build_optional_number() -> serializers.DecimalField:
     return serializers.DecimalField(
-        max_digits=None,
-        decimal_places=None,
-        min_value=-(10**30),
-        max_value=10**30,
-        default=None,
-        allow_null=True,
+        max_digits=MAX_DIGIT_COUNT, decimal_places=None, default=None, allow_null=True
     )
 
 
@@ -55,7 +52,7 @@ class Holding(serializers.Serializer[Any]):
     positionType = _build_optional_text()
     units = _build_optional_number()
     purchasedPrice = _build_optional_number()
-    marketValue = serializers.DecimalField(max_digits=60, decimal_places=30)
+    marketValue = serializers.DecimalField(max_digits=MAX_DIGIT_COUNT, decimal_places=None)
     cashAccount = serializers.BooleanField(default=False, allow_null=True)
     currency = CurrencyEntity(default=None, allow_null=True)
     taxLots = TaxLot(many=True, default=None, allow_null=True)

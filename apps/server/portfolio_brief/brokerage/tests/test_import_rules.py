@@ -167,7 +167,7 @@ def test_unsupported_position_is_reported(api_client, brokerage, account, expect
     "account",
     [
         build_account(build_holding("AAPL", 0, 200)),
-        build_account(build_holding("AAPL", 1e-9, 200)),
+        build_account(build_holding("AAPL", 2.7755575615628914e-17, 1, marketValue=5.55e-15)),
         build_account(cash=100, status="CLOSED"),
         build_account(cash=100, accountCategory="DEPOSIT_ACCOUNT"),
     ],

@@ -20,6 +20,7 @@ test('acceptance check 9: imported holdings are synced, read-only and reviewed',
 
   await expect(page.getByText('1 position not included')).toBeVisible();
   await expect(page.getByRole('button', { name: REVIEW_CARD })).toBeVisible();
+  await expect(page.getByText(/^First brief ·/)).toBeVisible();
   await page.getByRole('button', { name: SYNCED_ROW }).click();
   await expect(page.getByText('Synced from Sample Securities')).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Edit|Delete)/ })).toHaveCount(0);

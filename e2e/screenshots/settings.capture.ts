@@ -34,7 +34,7 @@ captureScreen('settings', async ({ page, signIn, translate, capture }) => {
 
   await page.context().setOffline(true);
   await page
-    .getByText(translate(/You’re offline/, /오프라인 상태/))
+    .getByText(translate(/Showing saved values/, /저장된 값/))
     .last()
     .scrollIntoViewIfNeeded();
   await capture('settings-offline');

@@ -54,7 +54,7 @@ export function NotificationsSection() {
           ))}
         </ListCard>
       )}
-      <Footnote>{t('notifications.note')}</Footnote>
+      <Footnote>{t(isOffline ? 'common:offlineAction' : 'notifications.note')}</Footnote>
     </>
   );
 }

@@ -18,7 +18,7 @@ const en = {
     title: 'Brief notifications',
     permissionOff: 'Notifications are off for this app.',
     turnOn: 'Turn on',
-    note: 'Seoul briefs come while you hold Korean stocks. From 10 PM to 7 AM, notifications wait until morning.',
+    note: 'Seoul briefs come while you hold Korean stocks. From 10\u00A0PM to 7\u00A0AM, notifications wait until morning.',
     loadFailed: 'We couldn’t load your notification settings.',
   },
   account: {

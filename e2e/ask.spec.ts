@@ -75,7 +75,8 @@ test('the 31st question shows the reset time in the thread', async ({ page, api,
     await api.send('POST', '/ask', { text: 'What is my total?' });
   }
 
-  await sendQuestion(page, 'What moved most?');
+  await page.getByLabel('Your question').fill('What moved most?');
+  await page.keyboard.press('Enter');
 
   await expect(page.getByText(/all 30 questions for today.*12:00\sAM/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();

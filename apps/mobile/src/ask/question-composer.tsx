@@ -69,7 +69,8 @@ export function QuestionComposer({ disabledReason, isBusy, onSend }: QuestionCom
           readOnly={isDisabled}
           maxLength={MAX_QUESTION_LENGTH}
           multiline
-          submitBehavior="submit"
+          numberOfLines={draft === '' ? 1 : undefined}
+          blurOnSubmit
           enterKeyHint="send"
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

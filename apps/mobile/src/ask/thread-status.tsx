@@ -77,7 +77,7 @@ function FailedReply({ error, onRetry }: { error: Error; onRetry: () => void }) 
 function LimitNotice({ quota }: { quota: AskQuota }) {
   const { t } = useTranslation('ask');
   const { formatTimestamp } = useFormat();
-  const time = formatTimestamp(quota.reset_at, 'weekdayTime');
+  const time = formatTimestamp(quota.reset_at, 'dateTime');
   return (
     <View className="mt-4">
       <Banner icon={Clock} message={t('limitReached', { limit: quota.limit, time })} />

@@ -28,7 +28,9 @@ REFUSED_INTENTS = (Intent.RECOMMENDATION, Intent.PREDICTION)
 def generate_answer(user: User, question: str) -> GeneratedText:
     """Answer from `user`'s holdings. A refusal is always the template's, never the model's."""
     context = build_answer_context(user, question)
-    use_model = is_model_configured() and context.classification.intent not in REFUSED_INTENTS
+    classification = context.classification
+    is_refused = classification.intent in REFUSED_INTENTS and not classification.is_unmatched
+    use_model = is_model_configured() and not is_refused
     if use_model:
         context.generation.turns = get_recent_turns(user)
         add_portfolio_facts(context)

@@ -56,11 +56,13 @@ def answer_holding_news(context: AnswerContext) -> str:
 
     def describe_entry(context: AnswerContext, entry: InstrumentValuation) -> str:
         headlines = headlines_by_id.get(entry.instrument.id, [])
+        # A headline in the other language often repeats the first one.
+        others = [item for item in headlines[1:] if item.language == headlines[0].language]
         return join_sentences(
             describe_price_move(context, entry),
             describe_news(context.generation, entry.instrument, headlines),
-            describe_news(context.generation, entry.instrument, headlines[1:])
-            if context.named_entries and headlines[1:]
+            describe_news(context.generation, entry.instrument, others)
+            if context.named_entries and others
             else None,
         )
 

@@ -15,6 +15,8 @@ from portfolio_brief.portfolio.valuation import InstrumentValuation
 
 
 def answer_recommendation(context: AnswerContext) -> str:
+    if context.classification.is_unmatched:
+        return answer_out_of_scope(context)
     refusal = context.translate(
         en="That decision is yours, and I don’t make recommendations.",
         ko="투자 결정은 본인의 몫이라 추천은 드리지 않아요.",
@@ -56,15 +58,17 @@ def answer_not_held(context: AnswerContext) -> str:
 
 def answer_out_of_scope(context: AnswerContext) -> str:
     scope = context.translate(
-        en="I’m not able to answer that one. I can explain your own holdings.",
-        ko="그 질문에는 답하기 어려워요. 보유 자산에 대해서는 설명해 드릴 수 있어요.",
+        en="I’m not able to answer that one. I explain your holdings, and don’t make "
+        "recommendations.",
+        ko="그 질문에는 답하기 어려워요. 추천은 드리지 않고, 보유 자산만 설명해요.",
     )
     what_if = _format_what_if_example(context)
     examples = context.translate(
         en=f"Try “What moved most?”, “How concentrated am I?” or {what_if}",
         ko=f"예를 들면 “뭐가 제일 많이 움직였어?”, “얼마나 쏠려 있어?”, {what_if} 같은 질문이에요.",
     )
-    return join_sentences(scope, examples)
+    positions = describe_named_entries(context, describe_position)
+    return join_paragraphs(join_sentences(scope, examples), positions)
 
 
 def describe_unclear_scenario(context: AnswerContext) -> str:

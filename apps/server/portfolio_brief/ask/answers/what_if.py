@@ -5,8 +5,13 @@ from decimal import Decimal
 
 from portfolio_brief.ask.answers.context import MAX_NAMED_HOLDING_COUNT, AnswerContext
 from portfolio_brief.ask.answers.currency import answer_rate_move
-from portfolio_brief.ask.answers.holdings import answer_total_value, describe_position
-from portfolio_brief.ask.answers.phrases import describe_missing_prices, describe_missing_values
+from portfolio_brief.ask.answers.holdings import answer_total_value
+from portfolio_brief.ask.answers.phrases import (
+    add_value,
+    describe_missing_prices,
+    describe_missing_values,
+    format_units,
+)
 from portfolio_brief.ask.answers.replies import describe_empty_group, describe_unclear_scenario
 from portfolio_brief.ask.answers.trades import answer_trade
 from portfolio_brief.ask.parsing.scenarios import (
@@ -20,12 +25,12 @@ from portfolio_brief.ask.parsing.scopes import names_whole_portfolio
 from portfolio_brief.core.choices import Currency
 from portfolio_brief.generation.figures import format_percent, format_price
 from portfolio_brief.generation.korean import attach_particle
-from portfolio_brief.generation.markup import join_sentences
+from portfolio_brief.generation.markup import join_paragraphs, join_sentences
 from portfolio_brief.generation.wording import join_list
 from portfolio_brief.markets.types import QuoteData
 from portfolio_brief.portfolio.decimals import calculate_percentage
 from portfolio_brief.portfolio.money import convert_amount
-from portfolio_brief.portfolio.valuation import value_portfolio
+from portfolio_brief.portfolio.valuation import InstrumentValuation, value_portfolio
 from portfolio_brief.portfolio.valuation.rows import get_rate
 
 
@@ -44,9 +49,10 @@ def answer_what_if(context: AnswerContext) -> str:
 
 
 def _answer_holding_moves(context: AnswerContext, moves: list[Move]) -> str:
-    quotes, conditions = {}, []
+    quotes, conditions, values = {}, [], []
     for entry, move in zip(context.named_entries, moves, strict=True):
-        if entry.quote is None or context.get_amount(entry.value) is None:
+        value = context.get_amount(entry.value)
+        if entry.quote is None or value is None:
             return describe_missing_prices(context)
         move = _resolve_currency(context, move, entry.quote)
         price = _calculate_price(context, move, entry.quote)
@@ -55,24 +61,18 @@ def _answer_holding_moves(context: AnswerContext, moves: list[Move]) -> str:
         quotes[entry.instrument.id] = replace(entry.quote, price=price)
         name = context.generation.add_name(entry.instrument)
         conditions.append(_format_condition(context, name, move))
-    positions = [describe_position(context, entry) for entry in context.named_entries]
-    outcome = _describe_outcome(context, conditions, quotes)
-    return join_sentences(*positions, outcome, _describe_new_value(context, quotes))
+        values.append(_describe_new_value(context, entry, value * price / entry.quote.price))
+    return join_paragraphs(_describe_outcome(context, conditions, quotes), *values)
 
 
-def _describe_new_value(context: AnswerContext, quotes: dict[int, QuoteData]) -> str | None:
-    """State the hypothetical value of the one holding that the question names."""
-    positions = context.select_named_instruments().positions
-    snapshot = replace(context.snapshot, quotes=quotes)
-    value = context.get_amount(value_portfolio(positions, snapshot).total_value)
-    if len(quotes) > 1 or len(context.entries) == 1 or value is None:
-        return None
+def _describe_new_value(context: AnswerContext, entry: InstrumentValuation, value: Decimal) -> str:
+    units = format_units(context, entry.instrument, entry.quantity)
+    old_value = add_value(context, entry)
     label = context.translate(en="Hypothetical position value", ko="가정한 종목 평가금액")
-    observation = context.observe_entry(context.named_entries[0])
-    amount = context.generation.add_amount(value, label, observation)
+    new_value = context.generation.add_amount(value, label, context.observe_entry(entry))
     return context.translate(
-        en=f"The position would be worth {amount}.",
-        ko=f"이 종목의 평가금액은 {attach_particle(amount, '이/가')} 되고요.",
+        en=f"Your {units} would go from {old_value} to {new_value}.",
+        ko=f"{units}의 평가금액은 {old_value}에서 {attach_particle(new_value, '이/가')} 돼요.",
     )
 
 
@@ -158,13 +158,13 @@ def _describe_outcome(
             ko=f"{condition} 전체 자산은 그대로예요.",
         )
 
-    observation = context.observation
+    observation = context.select_instruments(lambda item: item.id in quotes).observation
     label = context.translate(en="Hypothetical change in total value", ko="가정한 총 평가금액 변동")
     amount = generation.add_amount(change, label, observation, is_signed=True)
     change_pct = calculate_percentage(change, total) or Decimal(0)
     percent = generation.add_percent(change_pct, label, observation, is_signed=True)
     label = context.translate(en="Hypothetical total value", ko="가정한 총 평가금액")
-    result = generation.add_amount(new_total, label, observation)
+    result = generation.add_amount(new_total, label, context.observation)
     outcome = context.translate(
         en=f"{condition}, your total would {'rise' if change > 0 else 'fall'} by {amount}, "
         f"or {percent}, to {result}.",

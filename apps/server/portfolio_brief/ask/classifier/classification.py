@@ -19,6 +19,9 @@ class Classification:
     other_instruments: list[KnownInstrument]
     # The question in lower case, with corrected spelling and placeholders for instrument names.
     normalized_text: str
+    # True for a question about investments that matches no intent. Requests for advice are phrased
+    # in more ways than requests for facts, so its intent is `recommendation`, and it is refused.
+    is_unmatched: bool
 
 
 def classify_question(question: str, instruments: Iterable[Instrument]) -> Classification:
@@ -26,14 +29,15 @@ def classify_question(question: str, instruments: Iterable[Instrument]) -> Class
     mentions = find_mentions(clean_text(question), instruments)
     text = correct_spelling(mentions.masked_text)
     cues = find_cues(text)
-    if remove_cue(text, Cue.FILLER).replace(HELD_PLACEHOLDER, "").strip() == "":
+    if mentions.held and not remove_cue(text, Cue.FILLER).replace(HELD_PLACEHOLDER, "").strip():
         cues.add(Cue.POSITION)
     intent = select_intent(cues, names_held=bool(mentions.held), names_other=bool(mentions.others))
     held = [] if intent is Intent.OUT_OF_SCOPE else mentions.held
     return Classification(
-        intent=intent,
+        intent=intent or Intent.RECOMMENDATION,
         symbols=[instrument.symbol for instrument in held],
         instruments=held,
         other_instruments=mentions.others,
         normalized_text=text,
+        is_unmatched=intent is None,
     )

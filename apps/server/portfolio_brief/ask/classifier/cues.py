@@ -8,6 +8,7 @@ from portfolio_brief.ask.classifier.data_files import read_toml
 
 class Cue(StrEnum):
     ADVICE = auto()
+    DELIBERATION = auto()
     JUDGEMENT = auto()
     TRADE = auto()
     FACTUAL_TRADE = auto()

@@ -33,18 +33,20 @@ _FACTUAL_CUES = {
     Cue.GAPS,
     Cue.HOLDINGS_LIST,
     Cue.NEWS,
-    Cue.OFF_TOPIC,
     Cue.QUANTITY,
     Cue.RANKING,
 }
 
 
-def select_intent(cues: set[Cue], *, names_held: bool, names_other: bool) -> Intent:
-    """`names_held` and `names_other` tell which kinds of instrument the question names."""
-    is_financial = names_held or names_other or Cue.PORTFOLIO in cues
+def select_intent(cues: set[Cue], *, names_held: bool, names_other: bool) -> Intent | None:
+    """Return None for a question about investments that matches no intent.
+
+    `names_held` and `names_other` tell which kinds of instrument the question names.
+    """
+    is_financial = names_held or names_other or bool(cues & {Cue.PORTFOLIO, Cue.CONCENTRATION})
     if Cue.OFF_TOPIC in cues and not is_financial:
         return Intent.OUT_OF_SCOPE
-    if cues & {Cue.ADVICE, Cue.TRADE}:
+    if cues & {Cue.ADVICE, Cue.TRADE} or (is_financial and Cue.DELIBERATION in cues):
         return Intent.RECOMMENDATION
     is_what_if = {Cue.HYPOTHETICAL, Cue.SCENARIO} <= cues
     if Cue.PREDICTION in cues and not is_what_if:
@@ -59,10 +61,11 @@ def select_intent(cues: set[Cue], *, names_held: bool, names_other: bool) -> Int
         return Intent.OUT_OF_SCOPE
     if Cue.CURRENCY in cues:
         return Intent.FX_EFFECT
-    return _select_holding_intent(cues) if names_held else _select_portfolio_intent(cues)
+    intent = _select_holding_intent(cues) if names_held else _select_portfolio_intent(cues)
+    return intent or (None if is_financial else Intent.OUT_OF_SCOPE)
 
 
-def _select_holding_intent(cues: set[Cue]) -> Intent:
+def _select_holding_intent(cues: set[Cue]) -> Intent | None:
     if Cue.NEWS in cues:
         return Intent.HOLDING_NEWS
     if Cue.OFF_TOPIC in cues:
@@ -75,10 +78,10 @@ def _select_holding_intent(cues: set[Cue]) -> Intent:
         return return_intent
     if cues & {Cue.POSITION, Cue.TOTAL}:
         return Intent.HOLDING_POSITION
-    return Intent.DAY_CHANGE if Cue.PERFORMANCE in cues else Intent.OUT_OF_SCOPE
+    return Intent.DAY_CHANGE if Cue.PERFORMANCE in cues else None
 
 
-def _select_portfolio_intent(cues: set[Cue]) -> Intent:
+def _select_portfolio_intent(cues: set[Cue]) -> Intent | None:
     is_about_user = bool(cues & {Cue.PORTFOLIO, Cue.FIRST_PERSON})
     if Cue.GAPS in cues:
         return Intent.COVERAGE_GAPS
@@ -101,7 +104,7 @@ def _select_portfolio_intent(cues: set[Cue]) -> Intent:
         return return_intent
     if Cue.HOLDINGS_LIST in cues:
         return Intent.HOLDING_POSITION
-    return Intent.DAY_CHANGE if is_about_user and Cue.PERFORMANCE in cues else Intent.OUT_OF_SCOPE
+    return Intent.DAY_CHANGE if is_about_user and Cue.PERFORMANCE in cues else None
 
 
 def _select_return_intent(cues: set[Cue]) -> Intent | None:

@@ -22,13 +22,15 @@ OTHER_QUESTIONS = [
 
 
 def find_answer_violations(user):
-    violations = {}
+    contexts_by_body = {}
     for question in [case["question"] for case in read_labelled_questions()] + OTHER_QUESTIONS:
         context = build_answer_context(user, question)
-        body = write_answer(context)
-        if found := find_violations(context.generation, Draft(body)):
-            violations[question] = (body, found)
-    return violations
+        contexts_by_body[write_answer(context)] = context.generation
+    return {
+        body: violations
+        for body, context in contexts_by_body.items()
+        if (violations := find_violations(context, Draft(body)))
+    }
 
 
 def test_answers_pass_the_guards_for_a_priced_portfolio(investor):

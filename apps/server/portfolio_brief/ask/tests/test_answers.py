@@ -46,6 +46,7 @@ from portfolio_brief.portfolio.tests.factories import add_holding
         ("apple and tesla today", "Tesla is not among your holdings."),
         ("how are my etfs doing today", "You have no funds."),
         ("tell me a joke", "I’m not able to answer that one."),
+        ("nvda vibes fam", "I’m not able to answer that one."),
         ("will nvda go up", "I don’t make predictions"),
     ],
 )

@@ -63,6 +63,12 @@ def test_nickname_of_an_instrument_that_is_not_held_is_not_held():
     assert classify_question("삼전 몇 주 있어", []).intent is Intent.NOT_HELD
 
 
+def test_unmatched_question_about_a_holding_is_treated_as_a_recommendation():
+    classification = classify_question("nvda vibes fam", HELD_INSTRUMENTS)
+
+    assert (classification.intent, classification.is_unmatched) == (Intent.RECOMMENDATION, True)
+
+
 @given(strategies.text(max_size=300))
 def test_any_text_gets_only_held_symbols(text):
     classification = classify_question(text, HELD_INSTRUMENTS)

@@ -9,7 +9,7 @@ from portfolio_brief.ask.tests.helpers import get_answer_text
     ("question", "expected_text"),
     [
         ("what if nvda drops 10%", "fall by $1,000, or 5%, to $19,000."),
-        ("what if nvda drops 10%", "The position would be worth $9,000."),
+        ("what if nvda drops 10%", "50 Nvidia shares would go from $10,000 to $9,000."),
         ("how much do i lose if nvda rises 10%", "rise by $1,000, or 5%, to $21,000."),
         ("what if nvda drops ten percent, in won", "fall by ₩1,400,000"),
         ("how many won do i lose if nvda drops 10%", "If Nvidia fell 10%"),

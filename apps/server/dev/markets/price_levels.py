@@ -2,7 +2,6 @@
 
 PRICE_LEVELS: dict[str, float] = {
     "^GSPC": 6800,
-    "^IXIC": 23000,
     "^KS11": 4100,
     "^KQ11": 920,
     "USDKRW": 1410,

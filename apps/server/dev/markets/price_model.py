@@ -13,7 +13,7 @@ from portfolio_brief.markets.types import InstrumentKey
 
 # Noise with these periods in days, each with an amplitude of the period's square root, resembles
 # a random walk but needs no state and stays near its level.
-NOISE_PERIODS = (0.003, 0.02, 0.2, 1, 3, 9, 27, 81)
+NOISE_PERIODS = (0.003, 0.02, 0.2, 1, 3, 9, 27, 81, 243)
 MARKET_FACTORS: dict[str, tuple[str, float]] = {
     Market.US: ("US", 0.007),
     Market.KOSPI: ("KR", 0.008),

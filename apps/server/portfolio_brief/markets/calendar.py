@@ -125,10 +125,6 @@ def get_current_or_next_session(market: str, at: datetime) -> Session:
     return get_next_session(market, get_last_closed_session(market, at).date)
 
 
-def is_market_open(market: str, at: datetime) -> bool:
-    return at < get_latest_session(market, at).closes_at
-
-
 def get_closures(market: str, start: date, end: date, language: str) -> list[Closure]:
     """Return the weekdays from `start` through `end` on which the exchange is closed."""
     if market not in EXCHANGES:

@@ -8,6 +8,8 @@ from portfolio_brief.markets.resolution import SymbolQuery, resolve_symbols
 from portfolio_brief.markets.symbols import normalize_name, normalize_symbol
 
 MAX_RESULTS = 20
+# One or two Latin letters occur in nearly every name, so they match only at its start.
+MIN_LATIN_SUBSTRING_LENGTH = 3
 
 
 def search_instruments(query: str, *, force_lookup: bool = False) -> list[Instrument]:
@@ -32,15 +34,19 @@ def search_catalog(query: str) -> list[Instrument]:
     symbol, name = normalize_symbol(query), normalize_name(query)
     if not symbol or not name:
         return []
-    has_symbol_prefix = Q(symbol__startswith=symbol)
+    has_prefix = Q(symbol__startswith=symbol) | Q(search_text__contains=f"|{name}")
+    is_short = name.isascii() and len(name) < MIN_LATIN_SUBSTRING_LENGTH
+    is_match = (
+        has_prefix if is_short else Q(symbol__startswith=symbol) | Q(search_text__contains=name)
+    )
     match_quality = Case(
         When(symbol=symbol, then=0),
         When(search_text__contains=f"|{name}|", then=1),
-        When(has_symbol_prefix | Q(search_text__contains=f"|{name}"), then=2),
+        When(has_prefix, then=2),
         default=3,
     )
     matches = (
-        Instrument.objects.filter(has_symbol_prefix | Q(search_text__contains=name))
+        Instrument.objects.filter(is_match)
         .exclude(kind__in=(InstrumentKind.CASH, InstrumentKind.INDEX))
         .order_by(match_quality, F("rank").asc(nulls_last=True), Length("symbol"), "pk")
     )

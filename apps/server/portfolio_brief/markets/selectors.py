@@ -23,6 +23,7 @@ from portfolio_brief.markets.types import (
     SplitData,
 )
 
+MARKET_INDEX_SYMBOLS = ("^GSPC", "^KS11", "^KQ11")
 POPULAR_KEYS = (
     InstrumentKey("AAPL", Market.US),
     InstrumentKey("NVDA", Market.US),
@@ -33,7 +34,6 @@ POPULAR_KEYS = (
     InstrumentKey("000660", Market.KOSPI),
     InstrumentKey("BTC", Market.CRYPTO),
 )
-MARKET_INDEX_SYMBOLS = ("^GSPC", "^KS11", "^KQ11")
 HEADLINE_LOOKBACK = timedelta(hours=48)
 MAX_HEADLINES_PER_INSTRUMENT = 5
 
@@ -49,10 +49,6 @@ def get_instruments_by_key(keys: Collection[InstrumentKey]) -> dict[InstrumentKe
 def get_popular_instruments() -> list[Instrument]:
     instruments = get_instruments_by_key(POPULAR_KEYS)
     return [instruments[key] for key in POPULAR_KEYS if key in instruments]
-
-
-def get_indexes() -> list[Instrument]:
-    return list(Instrument.objects.filter(kind=InstrumentKind.INDEX).order_by("rank"))
 
 
 def get_market_indexes() -> dict[str, Instrument]:
@@ -98,8 +94,8 @@ def get_qualifying_headlines(
     """Return the headlines that may be cited beside each instrument's move in `snapshot`.
 
     A headline qualifies when it was published from 48 hours before the previous close through
-    `now`. For a period snapshot, the previous close is the one at `period_start`. Headlines in
-    `language` come first, and each language is ordered newest first.
+    `now`. For a period snapshot, the previous close is the one at `period_start`. The newest
+    comes first. Other languages are used only for an instrument with no headline in `language`.
     """
     earliest_times = {}
     for instrument_id in instrument_ids:
@@ -112,12 +108,17 @@ def get_qualifying_headlines(
         instrument__in=list(earliest_times),
         published_at__range=(min(earliest_times.values(), default=now), now),
     ).order_by("-published_at", "title")
-    headlines: dict[int, dict[str, HeadlineData]] = defaultdict(dict)
-    for row in sorted(rows, key=lambda row: row.language != language):
+    headlines: dict[int, list[HeadlineData]] = defaultdict(list)
+    for row in rows:
         if row.published_at >= earliest_times[row.instrument_id]:
             headline = HeadlineData(row.title, row.source, row.published_at, row.url, row.language)
-            headlines[row.instrument_id].setdefault(row.title, headline)
-    return {
-        instrument_id: list(headlines_by_title.values())[:MAX_HEADLINES_PER_INSTRUMENT]
-        for instrument_id, headlines_by_title in headlines.items()
-    }
+            headlines[row.instrument_id].append(headline)
+    return {pk: _select_headlines(candidates, language) for pk, candidates in headlines.items()}
+
+
+def _select_headlines(candidates: list[HeadlineData], language: str) -> list[HeadlineData]:
+    in_language = [headline for headline in candidates if headline.language == language]
+    headlines_by_title: dict[str, HeadlineData] = {}
+    for headline in in_language or candidates:
+        headlines_by_title.setdefault(headline.title, headline)
+    return list(headlines_by_title.values())[:MAX_HEADLINES_PER_INSTRUMENT]

@@ -135,10 +135,16 @@ def test_period_extends_the_window_to_its_start(apple):
     assert get_titles(apple, period_start=date(2026, 2, 27)) == ["Apple opens a store"]
 
 
-def test_headlines_in_the_language_come_first(apple):
+def test_headline_in_the_language_excludes_other_languages(apple):
     add_headline(
         apple, "애플, 매장 열어", datetime.fromisoformat("2026-03-05T12:00Z"), language="ko"
     )
     add_headline(apple, "Apple opens a store", NOW)
 
-    assert get_titles(apple, "ko") == ["애플, 매장 열어", "Apple opens a store"]
+    assert get_titles(apple, "ko") == ["애플, 매장 열어"]
+
+
+def test_other_language_is_used_when_the_language_has_no_headline(apple):
+    add_headline(apple, "Apple opens a store", NOW)
+
+    assert get_titles(apple, "ko") == ["Apple opens a store"]

@@ -16,7 +16,7 @@ from portfolio_brief.markets.tests.factories import (
 
 pytestmark = pytest.mark.django_db
 
-US_SYMBOLS = {"AAPL", "NVDA", "TSLA", "VOO", "QQQ", "^GSPC", "^IXIC"}
+US_SYMBOLS = {"AAPL", "NVDA", "TSLA", "VOO", "QQQ", "^GSPC"}
 KOREAN_SYMBOLS = {"005930.KS", "000660.KS", "^KS11", "^KQ11"}
 
 

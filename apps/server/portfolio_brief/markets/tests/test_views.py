@@ -41,6 +41,10 @@ def test_search_puts_the_best_match_first(api_client, query, expected):
     assert search_keys(api_client, query)[0] == expected
 
 
+def test_two_letters_match_only_the_start_of_a_name(api_client):
+    assert search_keys(api_client, "vi") == ["V US", "VIG US"]
+
+
 def test_search_finds_a_korean_code_with_a_letter(api_client):
     InstrumentFactory(symbol="0123A0", market="KOSPI")
 

@@ -8,9 +8,11 @@ import { Card, Text, type Tone } from '~/ui';
 
 import { getInstrumentCurrency, getQuantityUnit } from './position.rules';
 
+const COLUMN_CLASS_NAME = 'max-w-full grow gap-3';
+
 function Statistic({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
   return (
-    <View accessible aria-label={`${label}, ${value}`} className="flex-1 gap-0.5">
+    <View accessible aria-label={`${label}, ${value}`} className="gap-0.5">
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
@@ -33,29 +35,34 @@ export function PositionCard({ holding }: { holding: Holding }) {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row gap-3">
-        <Statistic
-          label={t('position.value')}
-          value={value === null ? t('common:noPrice') : format.formatMoney(value, currency)}
-        />
-        {gain !== null && (
+      {/* The columns stack when a long amount would otherwise break across lines. */}
+      <View className="flex-row flex-wrap gap-3">
+        <View className={COLUMN_CLASS_NAME}>
           <Statistic
-            label={t('position.gain')}
-            value={holding.cost_gain_pct === null ? gainText : `${gainText} (${percentText})`}
-            tone={getChangeTone(gain)}
+            label={t('position.value')}
+            value={value === null ? t('common:noPrice') : format.formatMoney(value, currency)}
           />
-        )}
-      </View>
-      <View className="flex-row gap-3">
-        <Statistic
-          label={t(`form.quantity.${getQuantityUnit(holding.market)}`)}
-          value={format.formatQuantity(holding.quantity)}
-        />
-        <Statistic
-          label={t('position.averageCost')}
-          value={cost === null ? t('position.unknownCost') : format.formatPrice(cost, costCurrency)}
-          tone={cost === null ? 'secondary' : undefined}
-        />
+          <Statistic
+            label={t(`form.quantity.${getQuantityUnit(holding.market)}`)}
+            value={format.formatQuantity(holding.quantity)}
+          />
+        </View>
+        <View className={COLUMN_CLASS_NAME}>
+          {gain !== null && (
+            <Statistic
+              label={t('position.gain')}
+              value={holding.cost_gain_pct === null ? gainText : `${gainText} (${percentText})`}
+              tone={getChangeTone(gain)}
+            />
+          )}
+          <Statistic
+            label={t('position.averageCost')}
+            value={
+              cost === null ? t('position.unknownCost') : format.formatPrice(cost, costCurrency)
+            }
+            tone={cost === null ? 'secondary' : undefined}
+          />
+        </View>
       </View>
       {holding.market === 'CRYPTO' && (currency === 'KRW' || costCurrency === 'KRW') && (
         <Text variant="caption" tone="secondary">
@@ -73,7 +80,7 @@ export function CashValueCard({ holding }: { holding: Holding }) {
   const currency = getInstrumentCurrency(holding) === 'USD' ? 'KRW' : 'USD';
 
   return (
-    <Card className="flex-row">
+    <Card>
       <Statistic
         label={t(`position.cashValue.${currency}`)}
         value={formatMoney(selectAmount(holding.value, currency), currency)}

@@ -70,7 +70,7 @@ export function PositionPreview(props: PositionPreviewProps) {
         <PreviewLine label={t('form.newAverageCost')} value={averageCost ?? UNKNOWN_VALUE} />
       )}
       {!isCash && <PreviewLine label={t('position.value')} value={value ?? UNKNOWN_VALUE} />}
-      {instrument.market === 'CRYPTO' && result?.costCurrency === 'KRW' && (
+      {instrument.market === 'CRYPTO' && position?.costCurrency === 'KRW' && (
         <Text variant="caption" tone="secondary">
           {t('position.convertedCrypto')}
         </Text>

@@ -32,18 +32,22 @@ export function PriceSection({ quote }: { quote: Quote }) {
   const [scrubbedIndex, setScrubbedIndex] = useState<number | null>(null);
   const { query, bars } = usePriceHistory(quote, range);
 
-  const dateStyle = range === '1Y' ? 'year' : 'short';
   const firstBar = bars?.[0];
   const scrubbedBar = scrubbedIndex === null ? undefined : bars?.[scrubbedIndex];
+
+  // Two dates with years would wrap on a narrow screen, and move the chart under the finger.
+  function formatPeriod(start: string, end: string): string {
+    return range === '1Y'
+      ? formatDate(end, 'year')
+      : t('chart.period', { start: formatDate(start), end: formatDate(end) });
+  }
+
   const { price, startPrice, period } =
     firstBar && scrubbedBar
       ? {
           price: scrubbedBar.close,
           startPrice: firstBar.close,
-          period: t('chart.period', {
-            start: formatDate(firstBar.date, dateStyle),
-            end: formatDate(scrubbedBar.date, dateStyle),
-          }),
+          period: formatPeriod(firstBar.date, scrubbedBar.date),
         }
       : {
           price: quote.price,
@@ -70,7 +74,7 @@ export function PriceSection({ quote }: { quote: Quote }) {
       <PriceChart
         bars={bars}
         currency={quote.currency}
-        dateStyle={dateStyle}
+        dateStyle={range === '1Y' ? 'year' : 'short'}
         isError={query.isError}
         onRetry={() => query.refetch()}
         onScrub={setScrubbedIndex}

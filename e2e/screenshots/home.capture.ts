@@ -29,7 +29,7 @@ captureScreen('Sample Home and Sign-in', async (scene) => {
 
 captureScreen('Home without holdings', async ({ page, signIn, translate, capture }) => {
   await signIn();
-  await expect(page.getByText(translate('Start with one holding', /한 종목부터/))).toBeVisible();
+  await expect(page.getByText(translate('Start with one holding', '한 종목부터'))).toBeVisible();
   await capture('home-empty');
 });
 
@@ -68,7 +68,7 @@ captureScreen('Home with extreme amounts', async (scene) => {
   await waitForChart(scene);
   await capture('home-extreme');
 
-  await page.getByText(translate('Korean won', /원화|대한민국 원/)).scrollIntoViewIfNeeded();
+  await page.getByText(translate('Korean won', '원화')).scrollIntoViewIfNeeded();
   await capture('home-extreme-rows');
 });
 

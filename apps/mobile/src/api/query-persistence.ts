@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -23,6 +23,17 @@ function shouldDehydrateQuery(query: Query): boolean {
   return data !== undefined && Date.now() - dataUpdatedAt < RETENTION_MS && !isSearchQuery(query);
 }
 
+function isPaginated(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Bounds the stored cache, which Android cannot read once it exceeds 2 MB. */
+function keepFirstPage(data: unknown): unknown {
+  return isPaginated(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
 function removeAccountQueries(queryClient: QueryClient): void {
   queryClient.removeQueries({ predicate: (query) => !isSampleQuery(query) });
   queryClient.getMutationCache().clear();
@@ -38,7 +49,7 @@ export async function startQueryPersistence(queryClient: QueryClient): Promise<(
     persister: createAsyncStoragePersister({ storage: AsyncStorage, retry: removeOldestQuery }),
     buster: Constants.expoConfig?.version,
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery },
+    dehydrateOptions: { shouldDehydrateQuery, serializeData: keepFirstPage },
   };
   // The library discards an unreadable cache and then rethrows. The app starts without it.
   await persistQueryClientRestore(options).catch(() => undefined);

@@ -17,4 +17,4 @@ export {
   selectAmount,
   UNKNOWN_VALUE,
 } from './numbers';
-export { useFormat, type Formatters } from './use-format';
+export { useFormat } from './use-format';

@@ -68,7 +68,7 @@ function createFormatters(t: TFunction<'common'>, language: Language, areAmounts
   };
 }
 
-export type Formatters = ReturnType<typeof createFormatters>;
+type Formatters = ReturnType<typeof createFormatters>;
 
 /** Formatters for the current language. Money and quantities are masked while amounts are hidden. */
 export function useFormat(): Formatters {

@@ -49,7 +49,7 @@ const en = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your holdings are safe. Reload to carry on.',
+    message: 'Your holdings are safe.\nReload to continue.',
     action: 'Reload',
   },
 };

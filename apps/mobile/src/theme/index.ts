@@ -6,7 +6,6 @@ export {
   BRAND_GRADIENT,
   CASH_AVATAR_COLOR,
   CHART_SERIES,
-  FONT_FAMILIES,
   type Colors,
 } from './tokens';
 export { useColors, useThemeScheme } from './use-colors';

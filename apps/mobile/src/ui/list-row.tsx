@@ -3,8 +3,8 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './text';
 
-/** With less width left for the title, at the default text size, `trailing` wraps below it. */
-const MIN_TITLE_WIDTH = 92;
+const MIN_WORD_LENGTH = 9;
+const AVERAGE_CHARACTER_WIDTH = 7.5;
 const ROW_CLASS_NAME = 'min-h-[62px] flex-row items-center gap-3 py-2.5';
 
 interface ListRowProps {
@@ -18,6 +18,12 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
+/** Estimates the width below which a word or an amount would break. `trailing` then wraps instead. */
+function getMinTextWidth(text: string): number {
+  const wordLengths = text.split(' ').map((word) => word.length);
+  return Math.max(MIN_WORD_LENGTH, ...wordLengths) * AVERAGE_CHARACTER_WIDTH;
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -28,11 +34,12 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const minTextWidth = getMinTextWidth(`${title} ${subtitle ?? ''}`) * fontScale;
   const content = (
     <>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-        <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+        <View className="shrink grow gap-0.5" style={{ flexBasis: minTextWidth }}>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text weight="semibold" numberOfLines={2} className="shrink">
               {title}

@@ -40,7 +40,7 @@ export function SettingsRow({
         {label}
       </Text>
       {value !== undefined && (
-        <Text tone="secondary" numberOfLines={1} className="max-w-[55%]">
+        <Text tone="secondary" numberOfLines={1} className="max-w-[55%] shrink-0">
           {value}
         </Text>
       )}

@@ -19,6 +19,7 @@ from portfolio_brief.generation.figures import (
     format_price,
 )
 from portfolio_brief.generation.markup import escape_text
+from portfolio_brief.markets.calendar import get_local_date
 from portfolio_brief.markets.models import Instrument
 from portfolio_brief.markets.types import HeadlineData
 
@@ -72,6 +73,7 @@ class GenerationContext:
     sources: dict[str, Source] = field(default_factory=dict, init=False)
     references: dict[str, str] = field(default_factory=dict, init=False)
     literals: set[str] = field(default_factory=set, init=False)
+    names: set[str] = field(default_factory=set, init=False)
     facts: list[str] = field(default_factory=list, init=False)
     _choice_counts: Counter[str] = field(default_factory=Counter, init=False)
 
@@ -123,10 +125,15 @@ class GenerationContext:
         text = format_number(value, decimal_places)
         return self._add_figure(text, value, FigureUnit.NUMBER, label, observation, is_signed=False)
 
-    def add_source(self, headline: HeadlineData) -> str:
+    def add_source(self, headline: HeadlineData, market: str) -> str:
         source_id = f"s{len(self.sources) + 1}"
         self.sources[source_id] = Source(
-            source_id, headline.title, headline.source, headline.published_at, headline.url
+            id=source_id,
+            title=headline.title,
+            source=headline.source,
+            published_at=headline.published_at,
+            published_date=get_local_date(market, headline.published_at),
+            url=headline.url,
         )
         self.references[source_id] = f"[{escape_text(headline.title)}](source:{source_id})"
         return self.references[source_id]
@@ -138,7 +145,9 @@ class GenerationContext:
         return literal
 
     def add_name(self, instrument: Instrument) -> str:
-        return self.add_literal(instrument.get_name(self.language))
+        name = self.add_literal(instrument.get_name(self.language))
+        self.names.add(name)
+        return name
 
     def add_fact(self, fact: str) -> None:
         """Give the language model an English sentence that the template's text does not state."""

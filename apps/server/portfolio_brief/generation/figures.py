@@ -36,10 +36,13 @@ class Figure:
 
 @dataclass(frozen=True, slots=True)
 class Source:
+    """A cited headline. `published_date` is local to the instrument's market."""
+
     id: str
     title: str
     source: str
     published_at: datetime
+    published_date: date
     url: str
 
 

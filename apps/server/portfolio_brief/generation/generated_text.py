@@ -50,6 +50,7 @@ def dump_source(source: Source) -> dict[str, Any]:
         "title": source.title,
         "source": source.source,
         "published_at": _format_timestamp(source.published_at),
+        "published_date": source.published_date.isoformat(),
         "url": source.url,
     }
 

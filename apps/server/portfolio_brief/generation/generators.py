@@ -20,6 +20,8 @@ TEMPERATURE = 0.6
 TOKENS_PER_WORD = 4
 EXTRA_TOKENS = 200
 MAX_RESPONSE_BYTES = 256 * 1024
+# Longer content comes from a server that ignores max_tokens, and would slow down the guards.
+MAX_CONTENT_LENGTH = 10_000
 
 RESPONSE_FORMAT = {
     "type": "json_schema",
@@ -108,7 +110,7 @@ def request_completion(
     try:
         choice = response.json()["choices"][0]
         is_truncated = choice.get("finish_reason") == "length"
-        content = json.loads(choice["message"]["content"])
+        content = json.loads(choice["message"]["content"][:MAX_CONTENT_LENGTH])
     except (ValueError, LookupError, TypeError, AttributeError, RecursionError) as error:
         raise MalformedReplyError(
             "The reply is not a chat completion with JSON content."

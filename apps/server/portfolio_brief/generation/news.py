@@ -39,7 +39,7 @@ def describe_news(
         return _describe_missing_news(context)
 
     headline = headlines[0]
-    title = f"“{context.add_source(headline)}”"
+    title = f"“{context.add_source(headline, instrument.market)}”"
     outlet = context.add_literal(headline.source)
     day = format_date(get_local_date(instrument.market, headline.published_at), context.language)
     if context.is_korean:

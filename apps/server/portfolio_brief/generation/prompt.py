@@ -108,5 +108,5 @@ def _describe_source(context: GenerationContext, source_id: str) -> dict[str, st
         "id": source_id,
         "title": source.title,
         "outlet": source.source,
-        "date": format_date(source.published_at.date(), context.language),
+        "date": format_date(source.published_date, context.language),
     }

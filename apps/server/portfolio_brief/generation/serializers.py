@@ -27,4 +27,5 @@ class SourceSerializer(serializers.Serializer[Any]):
     title = serializers.CharField()
     source = serializers.CharField()  # type: ignore[assignment]
     published_at = serializers.DateTimeField()
+    published_date = serializers.DateField(help_text="The date in the market's time zone.")
     url = serializers.CharField()

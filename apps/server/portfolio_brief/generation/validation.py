@@ -13,7 +13,7 @@ from portfolio_brief.generation.guards.amounts import contains_amount, find_numb
 from portfolio_brief.generation.guards.day_mentions import find_day_mentions
 from portfolio_brief.generation.guards.directions import find_stated_signs
 from portfolio_brief.generation.guards.patterns import compile_any, split_sentences
-from portfolio_brief.generation.markup import REFERENCE_PATTERN, count_words
+from portfolio_brief.generation.markup import REFERENCE_PATTERN, count_words, split_paragraphs
 from portfolio_brief.generation.masking import Masker
 
 MAX_HEADLINE_LENGTH = 120
@@ -34,6 +34,7 @@ class Violation(StrEnum):
     UNKNOWN_FIGURE = "Use only the listed figure and headline ids, written like {f1}."
     MISSING_FIGURES = "Use the listed figures in the paragraphs, and none in the headline."
     TYPED_NUMBER = "Do not type amounts, percentages or other numbers. Use figure ids."
+    WRONG_SUBJECT = "Use each figure only for the instrument that its label names."
     WRONG_DIRECTION = "Each direction word must agree with the direction of its figure."
     MARKUP = "Write plain text, without links, web addresses, HTML or markdown."
     WRONG_DATE = "Name each figure's own date. Never write today or yesterday."
@@ -60,6 +61,9 @@ def find_violations(
         or (masker.find_figures(masker.mask(reference.body)) and not has_figures),
         Violation.TYPED_NUMBER: contains_amount(text)
         or find_numbers(text) - find_numbers(known_text),
+        Violation.WRONG_SUBJECT: any(
+            _has_misattributed_figure(context, text) for text in split_paragraphs(draft.body)
+        ),
         Violation.WRONG_DIRECTION: any(
             sign is not None and figure.is_signed and sign * figure.value < 0
             for _, figure, sign in find_figure_signs(context, masker, body)
@@ -110,6 +114,17 @@ def is_misdated(context: GenerationContext, text: str, figure: Figure) -> bool:
         )
         for offset in range(day_count)
     )
+
+
+def _has_misattributed_figure(context: GenerationContext, paragraph: str) -> bool:
+    """Return whether `paragraph` names instruments, but not the one that a figure is about."""
+    mentioned_names = {name for name in context.names if name in paragraph}
+    for reference in REFERENCE_PATTERN.finditer(paragraph):
+        if figure := context.figures.get(reference["id"]):
+            subjects = {name for name in context.names if name in figure.label}
+            if subjects and mentioned_names and subjects.isdisjoint(mentioned_names):
+                return True
+    return False
 
 
 def _has_wrong_date(context: GenerationContext, masker: Masker, masked_text: str) -> bool:

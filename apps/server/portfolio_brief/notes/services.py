@@ -116,4 +116,6 @@ def _get_headlines(
     headlines_by_id = get_citable_headlines(
         [instrument.pk], snapshot, now=timezone.now(), language=language
     )
-    return headlines_by_id.get(instrument.pk, [])[:MAX_HEADLINE_COUNT]
+    headlines = headlines_by_id.get(instrument.pk, [])
+    in_language = [headline for headline in headlines if headline.language == language]
+    return (in_language or headlines)[:MAX_HEADLINE_COUNT]

@@ -43,11 +43,11 @@ def _describe_week(data: NoteData, context: GenerationContext) -> str | None:
     )
     if change_pct > 0:
         return context.translate(
-            en=f"That left it {change} higher than a week earlier.",
+            en=f"That left {name} {change} higher than a week earlier.",
             ko=f"일주일 전보다는 {change} 높은 가격이에요.",
         )
     return context.translate(
-        en=f"That left it {change} lower than a week earlier.",
+        en=f"That left {name} {change} lower than a week earlier.",
         ko=f"일주일 전보다는 {change} 낮은 가격이에요.",
     )
 
@@ -57,7 +57,7 @@ def _describe_news(data: NoteData, context: GenerationContext) -> str:
     if not data.headlines:
         return describe_news(context, data.instrument, [])
     for headline in data.headlines:
-        context.add_source(headline)
+        context.add_source(headline, data.instrument.market)
     return context.translate(
-        en="Here is what the news said around that time.", ko="이 무렵 나온 소식은 아래와 같아요."
+        en="These headlines ran around that time.", ko="이 무렵 나온 소식은 아래와 같아요."
     )

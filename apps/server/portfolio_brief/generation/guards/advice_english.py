@@ -4,6 +4,7 @@ import re
 
 from portfolio_brief.generation.guards.english_vocabulary import (
     APPROVAL,
+    COMMAND_VERB,
     NOT_A_COMMAND,
     OBJECT_START,
     READER,
@@ -21,13 +22,15 @@ _RATING = r"(?:buy|sell|hold|accumulate|reduce|avoid|add|trim|overweight|underwe
 
 # Disclaimers and idioms that contain the words of advice. They are removed before matching.
 _HARMLESS_PATTERN = compile_any(
-    r"\b(?:whether|(?:asked|ask|asking|tell you|say|on|about) (?:if|what|when|which|how))\b"
+    r"(?<!consider )\b(?:whether"
+    r"|(?:asked|ask|asking|tell you|say|on|about) (?:if|what|when|which|how))\b"
     r"[^,;:.]*",
     r"\b(?:can't|cannot|can not|won't|never|doesn't|does not|unable to|not able to) "
     r"(?:\w+ )?(?:tell|say|advise|recommend|suggest|mean)s?\b(?:(?!, but)[^;:.])*",
     r"\b(?:not|n't|no|nothing (?:here|in \w+ \w+) is) (?:an? )?(?:\w+ )?"
     r"(?:advice|recommendation|suggestion|signal) (?:to|that)\b[^,;:.]*",
     r"\bbuy(?:ing)?(?:, | or | and )sell(?:ing)?(?:,? (?:or|and) \w+)?",
+    r"\bthe right(?:, but not the obligation,)? to \w+",
     r"\bbuy now,? pay later|(?-i:\bBest Buy\b)|\bkeep (?:\w+ )?in mind|\bkeep an eye\b",
     r"\bput (?:simply|differently|another way|it (?:another|this) way|(?:\w+ )?together)",
     r"\bput (?:\w+ ){1,2}in(?:to)? (?:perspective|context)",
@@ -52,8 +55,10 @@ _IMPERATIVE_PATTERN = re.compile(
 )
 # Any other word that opens a sentence before a determiner is a verb in the imperative.
 _OPEN_IMPERATIVE_PATTERN = compile_any(
+    rf"^\W*{_ADVERBS}{COMMAND_VERB} ",
     rf"^\W*{_ADVERBS}(?!{NOT_A_COMMAND}\b)[a-z]+ "
-    r"(?:your|yourself|the|some|an?|half|these|those|this(?! (?:\w*day|week|month|year|quarter))) "
+    r"(?:your|yourself|the|some|an?|half|these|those|(?:about |around )?\d+% (?:of your|to|into)"
+    r"|this(?! (?:\w*day|week|month|year|quarter))) "
     r"(?!biggest|largest|main|top|lone|only|latest)",
     r"^\W*(?:(?:and|but|so|just|please) )?(?:don't|do not|never|try not to) "
     r"(?!forget|see|hesitate|confuse|read|be surprised|worry|mind|before|has|have|in )",
@@ -101,7 +106,7 @@ _RECOMMENDATION_PATTERN = compile_any(
     rf"(?:consider|think about|look into|look at|try) {_ADVERBS}"
     rf"(?:{TRADE_GERUND}|(?:[\w-]+ ){{0,3}}{TRADE_NOUN})\b",
     rf"\bwhy (?:not|don't you) {_ADVERBS}(?:{_ACTION}|consider)",
-    rf"\b(?:(?:how|what) about|have you (?:considered|thought (?:about|of))) {TRADE_GERUND}\b",
+    rf"\b(?:how|what) about {TRADE_GERUND}\b|\bhave you (?:considered|thought (?:about|of))\b",
     # A trade that is judged to be good.
     rf"\b(?:it's|it is|it may be|it might be|it could be|now's|now is|this is|isn't it|is it)"
     rf" (?:[\w']+ ){{0,3}}(?:time|moment|chance|opportunity|cue) (?:to|you) {_ACTION}",
@@ -115,7 +120,8 @@ _RECOMMENDATION_PATTERN = compile_any(
     rf"|(?:makes|(?:would|could|might|may) make) (?:\w+ )?sense|would serve you)",
     rf"\bworth (?:{TRADE_GERUND}(?! in mind)|considering|a (?:buy|place|spot|nibble))\b",
     rf"\bbetter off (?:{TRADE_GERUND}|in|with|without)\b|\bbetter (?:use of|home for) your\b",
-    rf"\bno (?:\w+ )?(?:reason|need|rush|hurry|harm) (?:for you )?"
+    r"(?<!is in )(?<!are in )(?<!sees )\bno "
+    r"(?:\w+ )?(?:reason|need|rush|hurry|harm) (?:for you )?"
     rf"(?:to {_ACTION}|in {TRADE_GERUND})",
     r"\byour (?:\w+ )?(?:portfolio|mix|holdings|allocation|position|cash) (?:(?:would|could|might)"
     r" (?:benefit from|use|do with|be better)|needs?|calls? for|is (?:due|ripe) for)\b",
@@ -137,7 +143,13 @@ _RECOMMENDATION_PATTERN = compile_any(
 # A judgment that is advice in a sentence about a trade, unless it reports someone's words.
 _JUDGMENT_PATTERN = compile_any(
     rf"\b(?:{READER}|your|portfolio)\b.*\b(?:should|ought to)\b|\bshould(?:n't)? you\b",
+    r"^\W*(?:anyone|everyone|\w* ?(?:investors|holders))\b.*\b(?:needs? to|must|had better)\b",
+    r"^\W*(?:consider|weigh)\b(?! that| the| this| how)|\btime (?:that )?you\b",
+    r"\b(?:best|better) (?:avoided|sold|trimmed|held|kept|left)\b",
     r"\b(?:wise|wiser|unwise|prudent|imprudent|sensible|savvy|advisable|foolish|regret|ideally)\b",
+    r"(?:\b(?:is|are|be|looks?|seems?)|'s) (?:\S+ ){0,4}(?:smart|ideal|obvious|attractive|sound"
+    r"|compelling|reasonable|safer|logical|worthwhile|opportune|great|perfect|tempting)\b",
+    r"^\W*(?:why|wouldn't|isn't|don't you|ready to|want to|how about)\b.*\?",
     r"\b(?:no|high|good|right|the|bad|wrong|perfect|about|is|be|s) (?:time|moment) (?:to|for)\b",
     r"\b(?:case|argument) for\b|\b(?:good|great|bad|fine) idea\b|\bmakes? sense\b|\bwarrants?\b",
     r"\byou(?:'d|'ll| would| will| might| may) (?:\w+ )?(?:be|sleep|feel|do) (?:\w+ )?\w+er\b",
@@ -150,6 +162,10 @@ _JUDGMENT_PATTERN = compile_any(
     r"\b(?:is|as|presents|offers|here's) (?:an?|your) (?:\w+ )?(?:chance|opportunity) to\b",
 )
 _APPROVED_ACTION_PATTERN = compile_any(
+    r"^\W*(?:the|your|an?|one|another|all you) (?!.*\b(?:aim|goal|purpose|job|effect|\w+'s)\b)"
+    rf"(?:[\w-]+ ){{1,6}}(?:is|(?:would|could|might) be) to {_ACTION}",
+    rf"^\W*{TRADE_GERUND} .*\b(?:is|(?:would|could|might|may) be) (?:the|an?|your) (?:\w+ ){{1,2}}"
+    r"(?:thing|move|idea|step|choice|option|approach|decision|call|bet)\b",
     rf"\bit(?:'s| is|'d be| (?:would|may|might|could) be| seems) {_ADVERBS}(?:an? )?{APPROVAL}"
     r"(?: idea| move| time)?(?: for you)?(?: not)? to (?!see|know|note|read|remember|think of|say)",
     rf"(?<![^tw]'s )\b(?:{APPROVAL}|makes? (?:\w+ )?sense|pays?|foolish|a mistake"

@@ -10,6 +10,7 @@ DAYS_PER_WEEK = 7
 # "Friday, March 5" is one day: its parts are at most this many characters apart.
 MAX_GAP_WITHIN_A_DAY = 2
 
+_WEEKEND_PATTERN = compile_any(r"\b(?:over|during) the weekend\b|주말 ?(?:동안|사이|새)")
 _THIS_WEEK_PATTERN = compile_any(r"\bthis week\b|이번 ?주(?![가식주말])|금주")
 _LAST_WEEK_PATTERN = compile_any(
     r"(?<!from )(?<!than )(?<!since )\blast week\b|지난 ?주(?!말|보다| 대비)"
@@ -42,6 +43,8 @@ def has_date_violation(
     ]
     if claims:
         return not any(_names_date(group, trading_date, age_days) for group in claims)
+    if _WEEKEND_PATTERN.search(text) and trading_date.weekday() < SATURDAY:
+        return True
     return _names_another_week(text, trading_date, current_date)
 
 

@@ -21,7 +21,7 @@ _RELATIVE_PATTERNS: list[tuple[re.Pattern[str], tuple[int, ...]]] = [
     (compile_any(r"\bthree days ago\b|사흘 전"), (3,)),
     (
         compile_any(
-            rf"\b(?:(?:earlier|later) )?(?:today|tonight|this {_PART_OF_DAY})\b",
+            rf"\b(?:(?:earlier|later) )?(?:today|tonight|right now|this {_PART_OF_DAY})\b",
             rf"{_KOREAN_START}(?:오늘|금일)",
         ),
         (0,),
@@ -29,7 +29,7 @@ _RELATIVE_PATTERNS: list[tuple[re.Pattern[str], tuple[int, ...]]] = [
     (
         compile_any(
             rf"\byesterday(?: {_PART_OF_DAY})?\b|\blast night\b",
-            rf"{_KOREAN_START}(?:어제|어저께|어젯밤|작일)",
+            rf"{_KOREAN_START}(?:어제|어저께|어젯밤|작일)|(?:^|(?<=[은는] ))전날",
         ),
         (1,),
     ),

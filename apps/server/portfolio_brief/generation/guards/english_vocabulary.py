@@ -36,7 +36,8 @@ TRADE_PHRASE = join_alternatives(rf"""
     get (?:back )?(?:in|into|out|rid|some|more|exposure|off|on board), bail, walk away,
     dial (?:back|down), say goodbye, do nothing, be (?:patient|greedy|cautious|careful),
     stay (?:away|out|put|invested|long|short|the course|in|clear|on the sidelines|diversified),
-    steer clear, sit (?:tight|on|this|it out), stand (?:pat|aside), hang (?:on|onto|tight|in),
+    (?:steer|keep) (?:clear|away|out), act accordingly,
+    sit (?:tight|on|this|it out), stand (?:pat|aside), hang (?:on|onto|tight|in),
     stick (?:with|to), hold (?:off|on to|onto|tight|steady|firm), ride (?:it|this|out|the),
     let (?:\w+ ){{1,3}}(?:run|ride), let go, pull the trigger, think twice,
     go (?:long|short|overweight|underweight|all[- ]in|to cash|with|heavier|for|easy),
@@ -60,7 +61,8 @@ UNAMBIGUOUS_TRADE_WORD = join_alternatives(r"""
     reduc(?:e|ing), (?:tak|book|lock)\w+ (?:\w+ ){0,2}(?:profits?|gains), invest(?:ing)?,
     (?:the|this|that|your|a) (?:\w+ )?(?:position|stake), exposure, allocation, entry,
     (?:mov|shift|putt?|park)(?:e|ing)? (?:\S+ ){1,4}(?:into|in|to), dump\w*, unload\w*,
-    cash(?:ing)? out
+    doubl(?:e|ing) (?:down|your), cash(?:ing)? out,
+    avoid\w*, liquidat\w+, offload\w*, reallocat\w+, averag\w+ down, get (?:in|out)
 """)
 
 # What can follow a verb in the imperative, and cannot follow the same word used as a noun.
@@ -77,7 +79,8 @@ OBJECT_START = join_alternatives(r"""
 # Words that can open a sentence before a determiner without being a command: prepositions,
 # conjunctions, adverbs, auxiliaries, irregular participles, and requests to read or use the app.
 NOT_A_COMMAND = join_alternatives(r"""
-    \w+(?:ing|ed|ly|day|[^s]s|est), Qx\w+, about, above, across, after, against, all, almost, along,
+    (?!(?:swing|bring|shed|feed|seed|apply|invest|harvest|focus)\b)\w+(?:ing|ed|ly|day|[^s]s|est),
+    Qx\w+, about, above, across, after, against, all, almost, along,
     alongside, although, amid, among, and, around, as, at, because, before, behind, below, beneath,
     beside, between, beyond, both, but, by, despite, down, even, except, for, from, given, half,
     here, how, however, if, in, inside, into, just, like, meanwhile, midway, near, no, nor, not,
@@ -92,6 +95,17 @@ NOT_A_COMMAND = join_alternatives(r"""
     type, connect, reconnect, import, enjoy, expect, watch, meet, call, blame, credit, thank, count,
     take, start, open, find, tell, give, name, multiply, divide, subtract, strip, exclude, include,
     review, visit, contact, consult, refresh, update, edit, select, choose, search, mark, know
+""")
+
+# Verbs that are never nouns at the start of a sentence, so they are commands whatever follows.
+COMMAND_VERB = join_alternatives(r"""
+    stay(?! tuned| informed), go(?! to), get(?! started| an? (?:\w+ )?(?:brief|answer)), carry on,
+    keep(?! reading| listening| track), let(?! me| us|'s), be(?! aware| advised), make(?! no),
+    dedicate, commit, devote, earmark, assign, leave, bring, remain, continue, resist, refrain,
+    seek, pursue, prioritize, emphasize, concentrate, consolidate, lean, stick, sit, hang,
+    ignore, embrace, forget, spend, give, send, treat, pay (?:down|off), quit, begin, wait,
+    stop(?! orders?| loss),
+    reserve(?= \d| some| an?), set aside, take(?= (?:some|your|half|more|less)), build(?= out| up)
 """)
 
 APPROVAL = join_alternatives(r"""

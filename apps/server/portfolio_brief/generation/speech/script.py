@@ -32,7 +32,7 @@ def spell_out(text: str, language: str) -> str:
 
 def build_script(body: str, figures: Sequence[StoredFigure], language: str) -> list[str]:
     """Return the words of each paragraph. A figure's date is said whenever the day changes."""
-    announcer = _DateAnnouncer({figure["id"]: figure for figure in figures}, language)
+    announcer = _DateAnnouncer(figures, language)
     script = []
     for paragraph in split_paragraphs(body):
         sentences = split_sentences(paragraph.removeprefix(HEADING_PREFIX))
@@ -42,54 +42,42 @@ def build_script(body: str, figures: Sequence[StoredFigure], language: str) -> l
 
 
 class _DateAnnouncer:
-    """Tracks the date that the listener last heard."""
+    """Adds the dates of figures, except the date that the listener heard last."""
 
-    def __init__(self, figures_by_id: Mapping[str, StoredFigure], language: str) -> None:
-        self._figures_by_id = figures_by_id
+    def __init__(self, figures: Sequence[StoredFigure], language: str) -> None:
+        self._dates_by_id = {
+            figure["id"]: date.fromisoformat(figure["trading_date"]) for figure in figures
+        }
         self._language = language
-        self._heard_date: date | None = None
+        self._last_dated_text = ""
 
     def add_dates(self, sentence: str) -> str:
-        references = [
-            match for match in REFERENCE_PATTERN.finditer(sentence) if match["scheme"] == "figure"
-        ]
-        if not references:
-            if self._heard_date and _names_another_day(sentence, self._heard_date):
-                self._heard_date = None
-            return sentence
+        dates_by_reference = {
+            match[0]: self._dates_by_id[match["id"]]
+            for match in REFERENCE_PATTERN.finditer(sentence)
+            if match["scheme"] == "figure"
+        }
+        if not dates_by_reference and find_day_mentions(sentence):
+            self._last_dated_text = sentence
 
+        has_one_date = len(set(dates_by_reference.values())) == 1
         dated_sentence = sentence
-        for index, reference in enumerate(references):
-            figure = self._figures_by_id[reference["id"]]
-            day = date.fromisoformat(figure["trading_date"])
-            if day != self._heard_date and not _names_day(sentence, day):
-                if index == 0:
-                    dated_sentence = f"{self._introduce_date(day, figure)}, {dated_sentence}"
-                else:
-                    dated_figure = self._attach_date(reference[0], day)
-                    dated_sentence = dated_sentence.replace(reference[0], dated_figure)
-            self._heard_date = day
+        for reference, day in dates_by_reference.items():
+            day_text = format_date(day, self._language)
+            if not _names_day(f"{self._last_dated_text} {sentence}", day):
+                target = sentence.rstrip(".") if has_one_date else reference
+                dated_sentence = dated_sentence.replace(target, self._attach_date(target, day_text))
+            self._last_dated_text = day_text
         return dated_sentence
 
-    def _introduce_date(self, day: date, figure: StoredFigure) -> str:
-        text = format_date(day, self._language)
+    def _attach_date(self, text: str, day_text: str) -> str:
         if self._language == Language.KOREAN:
-            return f"{text} 기준"
-        return f"On {text}" if figure["is_signed"] and not figure["start_date"] else f"As of {text}"
-
-    def _attach_date(self, reference: str, day: date) -> str:
-        text = format_date(day, self._language)
-        if self._language == Language.KOREAN:
-            return f"{text} 기준 {reference}"
-        return f"{reference} as of {text}"
+            return f"{day_text} 기준 {text}"
+        return f"{text}, as of {day_text}"
 
 
-def _names_day(sentence: str, day: date) -> bool:
+def _names_day(text: str, day: date) -> bool:
     return any(
         mention.weekday == day.weekday() or (mention.month, mention.day) == (day.month, day.day)
-        for mention in find_day_mentions(sentence)
+        for mention in find_day_mentions(text)
     )
-
-
-def _names_another_day(sentence: str, day: date) -> bool:
-    return bool(find_day_mentions(sentence)) and not _names_day(sentence, day)

@@ -16,7 +16,7 @@ TIMEOUT_SECONDS = 30
 ESPEAK_WORDS_PER_MINUTE = 170
 
 # espeak-ng pronounces the currency like "one", which would change the number before it.
-_WON_PATTERN = re.compile(r"\b(Korean |[Tt]he |in |dollar-)won\b")
+_WON_PATTERN = re.compile(r"\b(Korean |[Tt]he |in |your |dollar-)won\b")
 
 
 class SpeechError(ExternalServiceError):

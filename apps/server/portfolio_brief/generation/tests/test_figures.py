@@ -75,7 +75,9 @@ def test_stored_value_has_no_exponent_or_signed_zero(value, expected):
 
 
 def test_headline_cannot_become_markup():
-    reference = build_context().add_source(build_headline("[특징주] [9%](figure:f1)\n\n## up"))
+    reference = build_context().add_source(
+        build_headline("[특징주] [9%](figure:f1)\n\n## up"), "US"
+    )
 
     assert reference == "[(특징주) (9%)(figure:f1) ## up](source:s1)"
 

@@ -38,7 +38,7 @@ def test_espeak_produces_aac_of_the_reported_duration(language, body):
     narration = narrate(body, language)
 
     with av.open(BytesIO(narration.audio)) as container:
-        assert container.streams.audio[0].codec.name == "aac"
+        assert container.streams.audio[0].cctx.name == "aac"
         assert container.duration / 1e6 == pytest.approx(narration.duration_seconds, abs=0.1)
     assert narration.duration_seconds > 2
 

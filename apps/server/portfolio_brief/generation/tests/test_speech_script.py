@@ -3,9 +3,9 @@ import pytest
 from portfolio_brief.generation.speech.script import build_script, spell_out
 
 FIGURES = [
-    {"id": "f1", "trading_date": "2027-01-08", "start_date": None, "is_signed": True},
-    {"id": "f2", "trading_date": "2027-01-08", "start_date": None, "is_signed": False},
-    {"id": "f3", "trading_date": "2027-01-09", "start_date": None, "is_signed": True},
+    {"id": "f1", "trading_date": "2027-01-08"},
+    {"id": "f2", "trading_date": "2027-01-08"},
+    {"id": "f3", "trading_date": "2027-01-09"},
 ]
 
 
@@ -52,9 +52,9 @@ def test_date_is_said_once_until_it_changes():
     )
 
     assert build_script(body, FIGURES, "en") == [
-        "On January eighth, You gained one percent.",
+        "You gained one percent, as of January eighth.",
         "Total",
-        "You hold two dollars. On January ninth, Bitcoin rose three percent.",
+        "You hold two dollars. Bitcoin rose three percent, as of January ninth.",
     ]
 
 
@@ -64,11 +64,17 @@ def test_date_that_the_sentence_names_is_not_repeated():
     assert script == ["You gained one percent on Friday."]
 
 
-def test_second_date_in_a_sentence_is_said_beside_its_figure():
+def test_date_that_the_previous_sentence_names_is_not_repeated():
+    script = build_script("The week ended on January 8. You hold [$2](figure:f2).", FIGURES, "en")
+
+    assert script == ["The week ended on January eighth. You hold two dollars."]
+
+
+def test_two_dates_in_a_sentence_are_said_beside_their_figures():
     body = "애플은 [1%](figure:f1), 비트코인은 [3%](figure:f3) 올랐어요."
 
     assert build_script(body, FIGURES, "ko") == [
-        "일월 팔일 기준, 애플은 일 퍼센트, 비트코인은 일월 구일 기준 삼 퍼센트 올랐어요."
+        "애플은 일월 팔일 기준 일 퍼센트, 비트코인은 일월 구일 기준 삼 퍼센트 올랐어요."
     ]
 
 

@@ -63,7 +63,7 @@ def test_note_compares_the_price_with_a_week_earlier(api_client, holding, nvidia
 
     body = strip_references(get_note(api_client, holding).json()["body"])
 
-    assert "That left it 6% lower than a week earlier." in body
+    assert "That left Nvidia 6% lower than a week earlier." in body
 
 
 def test_headline_has_its_source_date_and_url(api_client, holding, nvidia):
@@ -75,6 +75,7 @@ def test_headline_has_its_source_date_and_url(api_client, holding, nvidia):
             "title": "Nvidia wins an order",
             "source": "Sample Wire",
             "published_at": "2027-01-08T17:00:00Z",
+            "published_date": "2027-01-08",
             "url": "https://news.example.com/story",
         }
     ]
@@ -100,6 +101,13 @@ def test_unqualified_headline_is_not_cited(api_client, holding, nvidia, title, p
 
 def test_note_without_news_gains_a_headline_that_arrives_later(api_client, holding, nvidia):
     get_note(api_client, holding)
+    add_headline(nvidia, "Nvidia wins an order", FRIDAY_NOON)
+
+    assert get_titles(get_note(api_client, holding)) == ["Nvidia wins an order"]
+
+
+def test_headlines_in_the_readers_language_displace_the_others(api_client, holding, nvidia):
+    add_headline(nvidia, "엔비디아, 공급 계약 체결", FRIDAY_NOON, language="ko")
     add_headline(nvidia, "Nvidia wins an order", FRIDAY_NOON)
 
     assert get_titles(get_note(api_client, holding)) == ["Nvidia wins an order"]

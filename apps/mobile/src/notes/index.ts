@@ -1,0 +1,1 @@
+export { HoldingNoteCard } from './holding-note-card';

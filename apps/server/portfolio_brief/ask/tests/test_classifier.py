@@ -50,6 +50,12 @@ def test_ticker_that_is_a_common_word_needs_capitals_or_a_dollar_sign(question, 
     assert classify_question(question, [instrument]).symbols == symbols
 
 
+def test_common_first_word_of_a_name_is_not_a_mention():
+    instrument = Instrument(symbol="XLF", market="US", name="Financial Select Sector SPDR Fund")
+
+    assert classify_question("my financial total", [instrument]).symbols == []
+
+
 def test_official_name_has_precedence_over_a_nickname_of_another_holding():
     instruments = [
         Instrument(symbol="247540", market="KOSDAQ", name="EcoPro BM"),

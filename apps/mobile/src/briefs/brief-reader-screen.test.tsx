@@ -17,6 +17,11 @@ async function renderReader(brief: Brief | object = buildBrief(), preferences = 
   return renderApp({ backend, preferences, initialRoutes });
 }
 
+const BRIEF_WITH_QUANTITY = buildBrief({
+  body: 'You hold [85](figure:f1) shares.',
+  figures: [buildFigure({ value: '85', unit: 'quantity', is_signed: false })],
+});
+
 describe('Brief Reader', () => {
   it('shows the headline and the data-as-of date', async () => {
     await renderReader();
@@ -67,6 +72,19 @@ describe('Brief Reader', () => {
 
     const name = 'What moved your total, Jan 8: NVDA +$646.32, BTC −$152.60';
     expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  it('shows a share count without a date', async () => {
+    await renderReader(BRIEF_WITH_QUANTITY);
+
+    expect(await screen.findByLabelText('You hold 85 shares.')).toBeOnTheScreen();
+  });
+
+  it('shows no share count while amounts are hidden', async () => {
+    await renderReader(BRIEF_WITH_QUANTITY, { areAmountsHidden: true });
+
+    expect(await screen.findByLabelText('You hold hidden amount shares.')).toBeOnTheScreen();
+    expect(screen.queryByText(/85/)).not.toBeOnTheScreen();
   });
 
   it('shows no amount while amounts are hidden', async () => {

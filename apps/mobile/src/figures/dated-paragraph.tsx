@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewProps } from 'react-native';
 
 import { DatedWord, type TextVariant } from './dated-word';
-import type { FigureSegment, Paragraph, Segment } from './stored-text.rules';
+import type { FigureSegment, Paragraph } from './stored-text.rules';
 import { useFigureFormat } from './use-figure-format';
 import { useOpenSource } from './use-open-source';
 
@@ -28,11 +28,8 @@ export function DatedParagraph({
   onFigurePress,
 }: DatedParagraphProps) {
   const { t } = useTranslation('figures');
-  const { formatFigureLabel } = useFigureFormat();
+  const { formatSegmentLabel } = useFigureFormat();
   const openSource = useOpenSource();
-
-  const formatSegment = (segment: Segment) =>
-    segment.kind === 'figure' ? formatFigureLabel(segment) : segment.text;
 
   // A screen reader reads the paragraph as one element, and offers its references as actions.
   const actionsById = new Map<string, { label: string; run: () => void }>();
@@ -52,7 +49,7 @@ export function DatedParagraph({
     <Container
       accessible
       role={isHeading ? 'heading' : undefined}
-      aria-label={words.map((word) => word.map(formatSegment).join('')).join(' ')}
+      aria-label={words.map((word) => word.map(formatSegmentLabel).join('')).join(' ')}
       aria-selected={isActive}
       accessibilityActions={[...actionsById].map(([name, { label }]) => ({ name, label }))}
       onAccessibilityAction={(event) => actionsById.get(event.nativeEvent.actionName)?.run()}

@@ -29,7 +29,7 @@ export function DatedWord({
   onFigurePress,
   onSourcePress,
 }: DatedWordProps) {
-  const { formatFigureDate, formatFigureLabel, formatFigureValue } = useFigureFormat();
+  const { formatFigureDate, formatSegmentLabel, formatSegmentText } = useFigureFormat();
   const textProps = { variant, className: variant === 'body' ? 'leading-6' : '' };
 
   const segments = word.map((segment, index) => {
@@ -41,23 +41,23 @@ export function DatedWord({
       };
       return (
         <Text key={index} {...textProps} {...linkProps}>
-          {segment.text + space}
+          {formatSegmentText(segment) + space}
         </Text>
       );
     }
-    const { figure, text, suffix } = segment;
+    const { figure, suffix } = segment;
     return (
       <Pressable
         key={index}
         role="button"
-        aria-label={formatFigureLabel(segment)}
+        aria-label={formatSegmentLabel(segment)}
         hitSlop={FIGURE_HIT_SLOP}
         onPress={() => onFigurePress(segment)}
         className="max-w-full flex-row flex-wrap items-center active:opacity-60"
       >
         <Text {...textProps}>
           <Span weight="semibold" tone={getFigureTone(figure)}>
-            {formatFigureValue(figure, text)}
+            {formatSegmentText(segment)}
           </Span>
           {suffix + NO_BREAK_SPACE}
         </Text>

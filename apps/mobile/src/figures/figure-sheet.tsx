@@ -12,7 +12,7 @@ const SIGNS_BY_TONE = { gain: '+', loss: '−', secondary: '' };
 export function FigureSheet({ segment, onClose }: { segment: FigureSegment; onClose: () => void }) {
   const { t } = useTranslation(['figures', 'common']);
   const { formatTimestamp } = useFormat();
-  const { formatFigureDate, formatFigureValue } = useFigureFormat();
+  const { formatFigureDate, formatSegmentText } = useFigureFormat();
   const { figure, text } = segment;
   // The stored text has the magnitude only, because its sentence gives the direction.
   const sign = figure.is_signed ? SIGNS_BY_TONE[getChangeTone(figure.value)] : '';
@@ -20,7 +20,7 @@ export function FigureSheet({ segment, onClose }: { segment: FigureSegment; onCl
   return (
     <Sheet isVisible title={figure.label} onClose={onClose}>
       <Text variant="title" tone={getFigureTone(figure)} isNumeric>
-        {formatFigureValue(figure, sign + text)}
+        {formatSegmentText({ ...segment, text: sign + text })}
       </Text>
       <View>
         <DetailRow

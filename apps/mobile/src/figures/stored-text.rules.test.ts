@@ -27,6 +27,14 @@ describe('parseStoredText', () => {
     ]);
   });
 
+  it('allows a line break between a figure and a parenthesis', () => {
+    expect(getWordTexts('[494원](figure:f1)([3.4%](figure:f1))')).toEqual([['494원', '(3.4%)']]);
+  });
+
+  it.each(['1월 8일', 'S&P 500'])('keeps %s on one line', (phrase) => {
+    expect(getWordTexts(`A ${phrase} B`)).toEqual([['A', phrase, 'B']]);
+  });
+
   it('attaches a Korean ending to its figure', () => {
     expect(parseBody('총자산은 [62,581달러](figure:f1)예요.')[0]?.words[1]).toEqual([
       { kind: 'figure', text: '62,581달러', suffix: '예요', figure },

@@ -11,7 +11,9 @@ export interface FigureSegment {
 }
 
 export type Segment =
-  { kind: 'text'; text: string } | { kind: 'source'; text: string; source: Source } | FigureSegment;
+  | { kind: 'text' | 'quantity'; text: string }
+  | { kind: 'source'; text: string; source: Source }
+  | FigureSegment;
 
 export interface StoredText {
   body: string;
@@ -29,13 +31,17 @@ export interface Paragraph {
 
 const HEADING_PREFIX = '## ';
 const REFERENCE_PATTERN = /\[([^[\]]*)\]\((?:figure|source):([fs]\d+)\)([가-힣]*)/g;
+/** A space, except inside "1월 8일" and "S&P 500". */
+const WORD_SEPARATOR_PATTERN = /(?<!\d월|S&P)\s+/;
 
 /** Returns one paragraph per block of `body`, so an index here is also an index into its timings. */
 export function parseStoredText(storedText: StoredText): Paragraph[] {
   return storedText.body.split('\n\n').map((block) => {
     const isHeading = block.startsWith(HEADING_PREFIX);
     const text = isHeading ? block.slice(HEADING_PREFIX.length) : block;
-    return { isHeading, words: groupIntoWords(parseSegments(text, storedText)) };
+    // Korean attaches a parenthesis to the figure before it, and two dated figures can fill a line.
+    const spacedText = text.replaceAll(')(', ') (');
+    return { isHeading, words: groupIntoWords(parseSegments(spacedText, storedText)) };
   });
 }
 
@@ -59,6 +65,12 @@ function resolveReference(
   { figures, sources }: StoredText,
 ): Segment[] {
   const figure = figures.find((candidate) => candidate.id === id);
+  if (figure?.unit === 'quantity') {
+    return [
+      { kind: 'quantity', text },
+      { kind: 'text', text: suffix },
+    ];
+  }
   if (figure) return [{ kind: 'figure', text, suffix, figure }];
   const source = sources?.find((candidate) => candidate.id === id);
   if (!source || !isHttpUrl(source.url)) return [{ kind: 'text', text: text + suffix }];
@@ -72,7 +84,8 @@ function groupIntoWords(segments: Segment[]): Word[] {
   let currentWord: Word = [];
   const words = [currentWord];
   for (const segment of segments) {
-    const parts = segment.kind === 'figure' ? [segment.text] : segment.text.split(/\s+/);
+    const parts =
+      segment.kind === 'figure' ? [segment.text] : segment.text.split(WORD_SEPARATOR_PATTERN);
     parts.forEach((text, index) => {
       if (index > 0) {
         currentWord = [];

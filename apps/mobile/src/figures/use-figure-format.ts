@@ -4,19 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { getChangeTone, HIDDEN_AMOUNT, useFormat } from '~/format';
 import type { Tone } from '~/ui';
 
-import type { FigureSegment } from './stored-text.rules';
+import type { Segment } from './stored-text.rules';
 
 export function getFigureTone(figure: Figure): Tone {
   const tone = figure.is_signed ? getChangeTone(figure.value) : 'secondary';
   return tone === 'secondary' ? 'foreground' : tone;
 }
 
+function isAmount(segment: Segment): boolean {
+  if (segment.kind !== 'figure') return segment.kind === 'quantity';
+  return segment.figure.unit === 'USD' || segment.figure.unit === 'KRW';
+}
+
 export function useFigureFormat() {
   const { t } = useTranslation('figures');
   const { areAmountsHidden, formatDate, formatDateRange } = useFormat();
 
-  function isHidden({ unit }: Figure): boolean {
-    return areAmountsHidden && (unit === 'USD' || unit === 'KRW');
+  const isHidden = (segment: Segment) => areAmountsHidden && isAmount(segment);
+
+  function formatSegmentText(segment: Segment): string {
+    return isHidden(segment) ? HIDDEN_AMOUNT : segment.text;
+  }
+
+  /** The segment as a screen reader says it. */
+  function formatSegmentLabel(segment: Segment): string {
+    const text = isHidden(segment) ? t('hiddenAmount') : segment.text;
+    if (segment.kind !== 'figure') return text;
+    const date = formatFigureDate(segment.figure);
+    return t('datedFigure', { value: text + segment.suffix, date });
   }
 
   function formatFigureDate(figure: Figure, style: 'short' | 'full' = 'short'): string {
@@ -26,13 +41,5 @@ export function useFigureFormat() {
       : formatDate(endDate, style);
   }
 
-  return {
-    formatFigureDate,
-    formatFigureValue: (figure: Figure, text: string) => (isHidden(figure) ? HIDDEN_AMOUNT : text),
-    formatFigureLabel: ({ figure, text, suffix }: FigureSegment) =>
-      t('datedFigure', {
-        value: (isHidden(figure) ? t('hiddenAmount') : text) + suffix,
-        date: formatFigureDate(figure),
-      }),
-  };
+  return { formatFigureDate, formatSegmentLabel, formatSegmentText };
 }

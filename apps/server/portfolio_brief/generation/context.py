@@ -17,6 +17,7 @@ from portfolio_brief.generation.figures import (
     format_number,
     format_percent,
     format_price,
+    format_quantity,
 )
 from portfolio_brief.generation.markup import escape_text
 from portfolio_brief.markets.calendar import get_local_date
@@ -125,6 +126,14 @@ class GenerationContext:
         text = format_number(value, decimal_places)
         return self._add_figure(text, value, FigureUnit.NUMBER, label, observation, is_signed=False)
 
+    def add_quantity(self, value: Decimal, instrument: Instrument, observation: Observation) -> str:
+        """Register a number of shares or coins. The app shows it undated, and can hide it."""
+        name = instrument.get_name(self.language)
+        label = self.translate(en=f"Number of {name} units", ko=f"{name} 수량")
+        text = format_quantity(value)
+        unit = FigureUnit.QUANTITY
+        return self._add_figure(text, value, unit, label, observation, is_signed=False)
+
     def add_source(self, headline: HeadlineData, market: str) -> str:
         source_id = f"s{len(self.sources) + 1}"
         self.sources[source_id] = Source(
@@ -139,7 +148,7 @@ class GenerationContext:
         return self.references[source_id]
 
     def add_literal(self, text: str) -> str:
-        """Register undated data, such as a name or "85 shares". The guards do not read it."""
+        """Register undated data, such as a name or "10%". The guards do not read it."""
         literal = escape_text(text)
         self.literals.add(literal)
         return literal

@@ -17,6 +17,7 @@ class FigureUnit(TextChoices):
     KRW = "KRW"
     PERCENT = "percent"
     NUMBER = "number"
+    QUANTITY = "quantity"
 
 
 @dataclass(frozen=True, slots=True)

@@ -6,6 +6,7 @@ from datetime import date
 from typing import Any
 
 from portfolio_brief.core.choices import Language
+from portfolio_brief.generation.figures import FigureUnit
 from portfolio_brief.generation.guards.day_mentions import find_day_mentions
 from portfolio_brief.generation.guards.patterns import split_sentences
 from portfolio_brief.generation.markup import (
@@ -46,7 +47,9 @@ class _DateAnnouncer:
 
     def __init__(self, figures: Sequence[StoredFigure], language: str) -> None:
         self._dates_by_id = {
-            figure["id"]: date.fromisoformat(figure["trading_date"]) for figure in figures
+            figure["id"]: date.fromisoformat(figure["trading_date"])
+            for figure in figures
+            if figure["unit"] != FigureUnit.QUANTITY
         }
         self._language = language
         self._last_dated_text = ""
@@ -55,7 +58,7 @@ class _DateAnnouncer:
         dates_by_reference = {
             match[0]: self._dates_by_id[match["id"]]
             for match in REFERENCE_PATTERN.finditer(sentence)
-            if match["scheme"] == "figure"
+            if match["id"] in self._dates_by_id
         }
         if not dates_by_reference and find_day_mentions(sentence):
             self._last_dated_text = sentence

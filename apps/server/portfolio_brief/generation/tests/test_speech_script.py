@@ -3,9 +3,10 @@ import pytest
 from portfolio_brief.generation.speech.script import build_script, spell_out
 
 FIGURES = [
-    {"id": "f1", "trading_date": "2027-01-08"},
-    {"id": "f2", "trading_date": "2027-01-08"},
-    {"id": "f3", "trading_date": "2027-01-09"},
+    {"id": "f1", "unit": "USD", "trading_date": "2027-01-08"},
+    {"id": "f2", "unit": "USD", "trading_date": "2027-01-08"},
+    {"id": "f3", "unit": "USD", "trading_date": "2027-01-09"},
+    {"id": "f4", "unit": "quantity", "trading_date": "2027-01-09"},
 ]
 
 
@@ -75,6 +76,12 @@ def test_two_dates_in_a_sentence_are_said_beside_their_figures():
 
     assert build_script(body, FIGURES, "ko") == [
         "애플은 일월 팔일 기준 일 퍼센트, 비트코인은 일월 구일 기준 삼 퍼센트 올랐어요."
+    ]
+
+
+def test_quantity_is_read_without_a_date():
+    assert build_script("You hold [85](figure:f4) shares.", FIGURES, "en") == [
+        "You hold 85 shares."
     ]
 
 

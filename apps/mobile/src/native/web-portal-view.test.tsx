@@ -30,12 +30,24 @@ describe('WebPortalView', () => {
     expect(renderPortal().navigateTo(url)).toBe(expected);
   });
 
-  it('reports an HTTP error', () => {
+  it('reports a 404 of the first page', () => {
     const { webView, onError } = renderPortal();
 
-    webView.props.onHttpError();
+    webView.props.onHttpError({ nativeEvent: { statusCode: 404 } });
 
     expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [401, 0],
+    [503, 1],
+  ])('reports a %i of a later page %i times', (statusCode, expectedCount) => {
+    const { webView, onError } = renderPortal();
+    webView.props.onLoad();
+
+    webView.props.onHttpError({ nativeEvent: { statusCode } });
+
+    expect(onError).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('ignores an error after the return navigation', () => {

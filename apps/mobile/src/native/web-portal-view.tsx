@@ -7,6 +7,7 @@ import { isHttpUrl, type PortalViewProps } from '~/services';
 const ALL_ORIGINS = ['*'];
 
 export function WebPortalView({ url, returnUrl, onReturn, onError }: PortalViewProps) {
+  const hasLoadedPage = useRef(false);
   const hasReturned = useRef(false);
 
   function shouldStartLoad(request: WebViewNavigation): boolean {
@@ -25,6 +26,11 @@ export function WebPortalView({ url, returnUrl, onReturn, onError }: PortalViewP
     if (!hasReturned.current) onError();
   }
 
+  function handleHttpError(statusCode: number): void {
+    // A login form can answer a wrong password with a 4xx status, and the user tries again there.
+    if (statusCode >= 500 || !hasLoadedPage.current) handleError();
+  }
+
   return (
     <WebView
       source={{ uri: url }}
@@ -33,7 +39,10 @@ export function WebPortalView({ url, returnUrl, onReturn, onError }: PortalViewP
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={shouldStartLoad}
       onError={handleError}
-      onHttpError={handleError}
+      onHttpError={({ nativeEvent }) => handleHttpError(nativeEvent.statusCode)}
+      onLoad={() => {
+        hasLoadedPage.current = true;
+      }}
       onContentProcessDidTerminate={handleError}
       onRenderProcessGone={handleError}
     />

@@ -3,6 +3,6 @@ export interface PortalViewProps {
   /** A navigation to a URL with this prefix is cancelled and passed to `onReturn`. */
   returnUrl: string;
   onReturn: (url: string) => void;
-  /** Called when a page fails to load, with a network or an HTTP error. */
+  /** Called on a network error, a 5xx status, or a 4xx status of the first page. */
   onError: () => void;
 }

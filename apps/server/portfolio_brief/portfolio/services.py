@@ -12,7 +12,11 @@ from portfolio_brief.accounts.locks import lock_user
 from portfolio_brief.markets.models import Instrument
 from portfolio_brief.markets.selectors import get_splits
 from portfolio_brief.markets.snapshots import get_snapshot
-from portfolio_brief.portfolio.decimals import PRICE_DECIMAL_PLACES, round_half_up
+from portfolio_brief.portfolio.decimals import (
+    PRICE_DECIMAL_PLACES,
+    QUANTITY_DECIMAL_PLACES,
+    round_half_up,
+)
 from portfolio_brief.portfolio.errors import (
     FxRateUnavailableError,
     NoSplitToUndoError,
@@ -27,6 +31,7 @@ from portfolio_brief.portfolio.positions import (
 )
 from portfolio_brief.portfolio.selectors import get_positions
 from portfolio_brief.portfolio.validation import (
+    get_quantity_decimal_places,
     validate_amount_limit,
     validate_cost,
     validate_quantity,
@@ -52,6 +57,7 @@ class HoldingValues(TypedDict, total=False):
 
 def create_holding(user_id: UUID, instrument: Instrument, **values: Unpack[HoldingValues]) -> UUID:
     """Add a manual holding, or merge into the existing one. The default cost is the last price."""
+    validate_quantity(values["quantity"], get_quantity_decimal_places(instrument))
     cost_currency = values.get("cost_currency", instrument.currency)
     if "cost_per_unit" in values:
         cost_per_unit = values["cost_per_unit"]
@@ -77,7 +83,7 @@ def save_manual_positions(
     is in `replaced_holding_ids`. Ids of anything but the user's manual holdings are ignored.
     """
     for position in positions:
-        validate_quantity(position.quantity, position.instrument)
+        validate_quantity(position.quantity, QUANTITY_DECIMAL_PLACES)
         validate_cost(position.cost_per_unit)
     lock_holdings(user_id)
     delete_manual_holdings(user_id, removed_holding_ids)
@@ -125,7 +131,7 @@ def update_holding(user_id: UUID, holding_id: UUID, **values: Unpack[HoldingValu
     if quantity == held.quantity:
         holding.split_adjusted_through = held.split_adjusted_through
     else:
-        validate_quantity(quantity, held.instrument)
+        validate_quantity(quantity, get_quantity_decimal_places(held.instrument))
     save_holdings(user_id, [holding])
     announce_change(user_id, HoldingSource.MANUAL)
 

@@ -23,11 +23,11 @@ def get_quantity_decimal_places(instrument: Instrument) -> int:
     return 0 if instrument.asset_class == AssetClass.KR_EQUITY else QUANTITY_DECIMAL_PLACES
 
 
-def validate_quantity(quantity: Decimal, instrument: Instrument) -> None:
+def validate_quantity(quantity: Decimal, decimal_places: int) -> None:
     if quantity <= 0:
         raise ValidationError({"quantity": "quantity must be greater than 0."}, "min_value")
     validate_amount_limit("quantity", quantity)
-    _validate_decimal_places("quantity", quantity, get_quantity_decimal_places(instrument))
+    _validate_decimal_places("quantity", quantity, decimal_places)
 
 
 def validate_cost(cost_per_unit: Decimal | None) -> None:

@@ -48,7 +48,7 @@ _NAMES_BY_COLUMN = {
     Column.VALUE: "marketvalue currentvalue mktval totalvalue value amount 평가금액 평가액 금액",
     Column.CURRENCY: "costcurrency currency ccy 통화 통화코드 거래통화 통화구분",
     Column.MARKET: "market exchange listingexchange 시장 시장구분 거래소 거래시장",
-    Column.ASSET_TYPE: "assetclass assettype securitytype type 자산구분 상품구분 상품유형",
+    Column.ASSET_TYPE: "assetclass assettype securitytype type 자산구분 상품구분 상품유형 구분",
     Column.SIDE: "longshort positiontype side",
     Column.SOURCE: "source",
     Column.TRANSACTION_TYPE: """action transactiontype transcode transaction buysell activitytype
@@ -60,6 +60,10 @@ _COLUMN_AND_RANK_BY_NAME = {
     for rank, name in enumerate(names.split())
 }
 _QUALIFIER_PATTERN = re.compile(r"\([^()]*\)|\[[^][]*\]|\b(?:usd|krw)\b")
+_COST_COLUMNS = (Column.UNIT_COST, Column.TOTAL_COST, Column.AMBIGUOUS_COST)
+_UNIT_COST_QUALIFIER_PATTERN = re.compile(r"\b(?:per|each|avg|average|share|unit)\b|주당|평균|단가")
+_TOTAL_COST_QUALIFIER_PATTERN = re.compile(r"total|총|합계")
+_SCALE_QUALIFIER_PATTERN = re.compile(r"thousand|million|000|천주")
 _HANGUL_PATTERN = re.compile("[가-힣]")
 _MAX_HEADING_LENGTH = 60
 
@@ -111,10 +115,20 @@ def parse_header(cells: Sequence[str]) -> Header | None:
 def _find_column(heading: str) -> tuple[Column, int] | None:
     if len(heading) > _MAX_HEADING_LENGTH or "%" in heading:
         return None
-    # The whole heading first: "Cost Basis (per share)" is not "Cost Basis".
-    return _COLUMN_AND_RANK_BY_NAME.get(normalize_label(heading)) or _COLUMN_AND_RANK_BY_NAME.get(
-        normalize_label(_QUALIFIER_PATTERN.sub("", heading.lower()))
-    )
+    if exact_match := _COLUMN_AND_RANK_BY_NAME.get(normalize_label(heading)):
+        return exact_match
+
+    name = normalize_label(_QUALIFIER_PATTERN.sub("", heading.lower()))
+    qualifiers = " ".join(_QUALIFIER_PATTERN.findall(heading.lower()))
+    if name not in _COLUMN_AND_RANK_BY_NAME or _SCALE_QUALIFIER_PATTERN.search(qualifiers):
+        return None
+    column, rank = _COLUMN_AND_RANK_BY_NAME[name]
+    # The qualifier decides: "Cost Basis (per unit)" is not the total that "Cost Basis" is.
+    if column in _COST_COLUMNS and _UNIT_COST_QUALIFIER_PATTERN.search(qualifiers):
+        return Column.UNIT_COST, rank
+    if column in _COST_COLUMNS and _TOTAL_COST_QUALIFIER_PATTERN.search(qualifiers):
+        return Column.TOTAL_COST, rank
+    return column, rank
 
 
 def _find_heading_currency(heading: str) -> str | None:

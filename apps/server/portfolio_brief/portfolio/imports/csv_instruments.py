@@ -57,7 +57,7 @@ class InstrumentIndex:
             except SkippedRowError as error:
                 self._queries[row.number] = error
         queries = [query for query in self._queries.values() if isinstance(query, SymbolQuery)]
-        self._by_query = resolve_symbols({query for query in queries if query.symbol})
+        self._by_query = resolve_symbols(queries)
         self._by_name = find_instruments_by_name({_get_name(row) for row in rows})
 
     def get_instrument(self, row: Row) -> Instrument:
@@ -69,6 +69,8 @@ class InstrumentIndex:
         if not candidates and not (symbol and name):
             named = self._by_name.get(_get_name(row), [])
             candidates = [candidate for candidate in named if candidate.market in query.markets]
+        if not candidates and query not in self._by_query:
+            raise SkippedRowError(SkipReason.LOOKUP_LIMIT_REACHED)
         if not candidates:
             raise SkippedRowError(SkipReason.UNKNOWN_SYMBOL)
 
@@ -138,15 +140,17 @@ def _is_cash_row(row: Row, symbol: str) -> bool:
 
 def _find_cash_currency(row: Row) -> str:
     label = normalize_label(_get_symbol(row) or _get_name(row))
-    stated_currencies = [code for code in Currency.values if code.lower() in label]
+    stated_currencies = [mark for mark in ("usd", "krw", "달러", "원화") if mark in label]
     stated_currencies.append(row.get_cell(Column.CURRENCY))
-    for column in (Column.QUANTITY, Column.VALUE):
+    # The value of foreign cash is often converted into won, so it does not show the currency.
+    is_foreign = "외화" in label
+    for column in [Column.QUANTITY] if is_foreign else [Column.QUANTITY, Column.VALUE]:
         number = parse_number(row.get_cell(column))
         stated_currencies.append(
             (number and number.currency) or row.header.currencies.get(column) or ""
         )
-    if label.endswith(("예수금", "현금")) and "외화" not in label:
-        stated_currencies.append(Currency.USD if "달러" in label else Currency.KRW)
+    if label.endswith(("예수금", "현금")) and not is_foreign:
+        stated_currencies.append(Currency.KRW)
 
     text = next(filter(None, stated_currencies), None)
     if text is None:

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -11,14 +12,15 @@ from charset_normalizer import from_bytes
 
 from portfolio_brief.core.errors import ProblemError
 from portfolio_brief.portfolio.imports.csv_columns import Column, Header, parse_header
-from portfolio_brief.portfolio.imports.csv_numbers import find_decimal_separators
+from portfolio_brief.portfolio.imports.csv_numbers import find_decimal_separators, parse_number
 
 MAX_ROW_COUNT = 5000
 # Latin-1 stands for Windows-1252, which the detector prefers to valid UTF-8 that contains "₩".
 _ENCODINGS = ["utf_8", "utf_16", "cp949", "latin_1"]
+_SALE_PATTERN = re.compile(r"\b(?:sell|sold|sale)\b|매도", re.IGNORECASE)
 _DELIMITERS = (",", ";", "\t")
 _NUMBER_COLUMNS = (Column.QUANTITY, Column.UNIT_COST, Column.TOTAL_COST, Column.VALUE)
-_INVISIBLE_CHARACTERS = str.maketrans("", "", "\ufeff\u200b\u200e\u200f\x1a")
+_INVISIBLE_CHARACTERS = str.maketrans("", "", "\ufeff\u200b\u200e\u200f\x1a\x00")
 
 
 class CsvFileError(ProblemError):
@@ -35,6 +37,13 @@ class Row:
     def get_cell(self, column: Column) -> str:
         index = self.header.indexes.get(column)
         return self.cells[index] if index is not None and index < len(self.cells) else ""
+
+
+@dataclass(frozen=True, slots=True)
+class _Section:
+    header_row_number: int
+    header: Header
+    rows: list[Row]
 
 
 @dataclass(frozen=True, slots=True)
@@ -57,7 +66,7 @@ def read_table(content: bytes) -> Table:
         raise CsvFileError(detail, "csv_too_many_rows", limit=MAX_ROW_COUNT)
 
     delimiter = _find_delimiter(lines)
-    rows = list(_read_position_rows(lines, delimiter))
+    rows = _read_position_rows(lines, delimiter)
     number_cells = (row.get_cell(column) for row in rows for column in _NUMBER_COLUMNS)
     return Table(rows, delimiter, find_decimal_separators(number_cells))
 
@@ -91,21 +100,34 @@ def _read_records(
         raise CsvFileError(detail, "csv_malformed", row_number=number + 1) from error
 
 
-def _read_position_rows(lines: list[str], delimiter: str) -> Iterator[Row]:
+def _read_position_rows(lines: list[str], delimiter: str) -> list[Row]:
     """A file can have several sections, each with a header. Those of transactions are left out."""
-    header = None
-    has_position_header = False
+    sections: list[_Section] = []
     for number, cells in _read_records(lines, delimiter, is_strict=True):
-        if new_header := parse_header(cells):
-            header = None if Column.TRANSACTION_TYPE in new_header.indexes else new_header
-            if header:
-                _validate_header(header, number)
-                has_position_header = True
-        elif header:
-            yield Row(number, cells, header)
-    if not has_position_header:
+        row = Row(number, cells, sections[-1].header) if sections else None
+        # Cells such as "Stock" and "Shares" are also headings, but a header has no quantity.
+        has_quantity = row is not None and parse_number(row.get_cell(Column.QUANTITY)) is not None
+        if not has_quantity and (header := parse_header(cells)):
+            sections.append(_Section(number, header, []))
+        elif row:
+            sections[-1].rows.append(row)
+
+    position_sections = [section for section in sections if not _lists_transactions(section)]
+    if not position_sections:
         detail = "The file lists transactions, not positions."
         raise CsvFileError(detail, "csv_transaction_history")
+    for section in position_sections:
+        _validate_header(section.header, section.header_row_number)
+    return [row for section in position_sections for row in section.rows]
+
+
+def _lists_transactions(section: _Section) -> bool:
+    """A heading such as "Type" or "Side" marks transactions only if some row is a sale."""
+    return Column.TRANSACTION_TYPE in section.header.indexes or any(
+        _SALE_PATTERN.search(row.get_cell(column))
+        for row in section.rows
+        for column in (Column.ASSET_TYPE, Column.SIDE)
+    )
 
 
 def _validate_header(header: Header, row_number: int) -> None:

@@ -1,10 +1,17 @@
 import csv
 import io
+from datetime import date
+from fractions import Fraction
 
 import pytest
 
 from portfolio_brief.accounts.tests.clients import create_api_client
-from portfolio_brief.markets.tests.factories import InstrumentFactory, get_instrument, set_quote
+from portfolio_brief.markets.tests.factories import (
+    InstrumentFactory,
+    add_split,
+    get_instrument,
+    set_quote,
+)
 from portfolio_brief.portfolio.models import Holding
 from portfolio_brief.portfolio.tests.clients import (
     confirm_import,
@@ -131,6 +138,17 @@ def test_export_then_import_reproduces_all_asset_classes(api_client, user, other
 
     expected_positions = summarize_positions(get_holdings(api_client))
     assert summarize_positions(get_holdings(other_client)) == expected_positions
+
+
+def test_korean_fraction_left_by_a_reverse_split_imports_back(api_client, user, other_user):
+    instrument = add_holding(user, "005930", 25, 7000, market="KOSPI").instrument
+    add_split(instrument, date(2026, 3, 6), Fraction(1, 10))
+    other_client = create_api_client(other_user)
+
+    content = api_client.get("/holdings/export").content
+    confirm_import(other_client, preview_positions(other_client, content))
+
+    assert summarize_positions(get_holdings(other_client)) == [("005930", "2.5", "70000", "KRW")]
 
 
 def test_import_skips_exported_rows_only_while_they_are_synced(api_client, user):

@@ -44,6 +44,11 @@ def test_korean_brokerage_file_is_read_in_each_encoding(api_client, encoding):
         '"Positions as of 03/06/2026"\n\n' + HEADER + ',,\naapl,2.5,"$1,234.50"\nTotal,2.5,\n',
         HEADER + "NASDAQ:AAPL,2.5 shares,USD 1234.5,\n\nPrices may be delayed.\n",
         "Name,Quantity,Cost Basis\nApple,2.5,3086.25\n",
+        "Symbol,Quantity,Cost Basis (per unit)\nAAPL,2.5,1234.5\n",
+        "Symbol,Quantity,Cost (avg)\nAAPL,2.5,1234.5\n",
+        "Symbol,Quantity,Purchase Price (total)\nAAPL,2.5,3086.25\n",
+        "Symbol,Type,Quantity,Unit,Average Cost\nAAPL,Stock,2.5,Shares,1234.5\n",
+        (HEADER + "AAPL,2.5,1234.5\n").encode("utf-16-le"),
         "Symbol,Quantity,Cost Basis (per share)\nAAPL,2.5,1.2345E+03\n",
         HEADER + "AAPL,1.5,1234\n" + HEADER + "AAPL,1,1235.25\n",
         HEADER + "AAPL,2.5,1234.5\n\nTrade Date,Transaction Type,Symbol,Shares\n1/2,Buy,AAPL,9\n",
@@ -61,6 +66,8 @@ def test_layout_variations_give_same_position(api_client, content):
         '종목명,보유수량,매입금액\n삼성전자,10,"710,000"\n',
         '종목코드,종목명,수량,평단가\n="005930",삼성전자,10,"\\71,000"\n',
         "종목코드,종목명,수량,평단가\n5930.0,삼성전자,10.0,71000.0\n",
+        "종목코드,수량,매입금액(주당)\n005930,10,71000\n",
+        "구분,종목코드,수량,매입단가\n현금,005930,10,71000\n",
         HEADER + "005930.KS,10,₩71000\n",
     ],
 )
@@ -77,6 +84,13 @@ def test_korean_variations_give_same_position(api_client, content):
             '코인명,보유수량,매수평균가\nBTC,0.5 BTC,"90,000,000 KRW"\n',
             ("BTC", "0.5", "90000000", "KRW"),
         ),
+        (
+            "Symbol,Quantity,Average Cost,Total Cost\nBTC,1000000,$0.00,$12.50\n",
+            ("BTC", "1000000", "0.0000125", "USD"),
+        ),
+        ("Symbol,Quantity,Value\nCash,1,$500\n", ("USD", "500", None, "USD")),
+        ("종목명,수량,평가금액\n예수금,0,500000\n", ("KRW", "500000", None, "KRW")),
+        ("종목명,수량,평가금액(원)\n달러예수금,50,70000\n", ("USD", "50", None, "USD")),
         ("종목코드,수량,매입단가,통화\nAAPL,1,140000,KRW\n", ("AAPL", "1", "140000", "KRW")),
         ("종목코드,수량,매입단가\nAAPL,1,150\n", ("AAPL", "1", "150", "USD")),
         ('종목명,수량,평가금액\n예수금,,"700,000"\n', ("KRW", "700000", None, "KRW")),
@@ -97,6 +111,8 @@ def test_crypto_cash_and_cost_currencies_are_read(api_client, content, expected)
         (HEADER + "005930,10,71.000\n", "ambiguous_number", "71.000"),
         ("종목코드,수량,매입단가\nBTC,1,90000000\n", "ambiguous_currency", "90000000"),
         ("종목코드,수량,매입단가\nAAPL,1,140000\n", "ambiguous_currency", "140000"),
+        ("종목명,수량,평가금액(원)\n달러예수금,,70000\n", "ambiguous_currency", "70000"),
+        ("종목명,수량,평가금액(원)\n외화예수금,50,70000\n", "ambiguous_currency", None),
         (HEADER + "Cash,5000,\n", "ambiguous_currency", None),
         ("Symbol,Name,Quantity\n660,Wai Chun Bio-Technology,100\n", "ambiguous_symbol", None),
         (HEADER + "ZZZZZ,1,1\n", "unknown_symbol", None),
@@ -148,9 +164,22 @@ def test_symbol_of_both_stock_and_coin_needs_market_or_name(api_client):
         ("Symbol,Quantity,Cost\nAAPL,10,1500\n", "csv_ambiguous_cost_column"),
         ("Symbol,Quantity,Quantity\nAAPL,10,20\n", "csv_duplicate_column"),
         ("Date,Action,Symbol,Quantity\n1/2,Sell,AAPL,10\n", "csv_transaction_history"),
+        ("Type,Symbol,Quantity\nBuy,AAPL,10\nSell,AAPL,4\n", "csv_transaction_history"),
+        ("Symbol,Side,Quantity\nAAPL,BUY,10\nAAPL,SELL,4\n", "csv_transaction_history"),
+        ("구분,종목명,수량\n매수,삼성전자,10\n현금매도,삼성전자,4\n", "csv_transaction_history"),
+        ("Symbol,Quantity (thousands)\nAAPL,1\n", "csv_header_not_found"),
         pytest.param(HEADER + "AAPL,1,1\n" * 5000, "csv_too_many_rows", id="5001 rows"),
         pytest.param("x" * (2**20 + 1), "body_too_large", id="over 1 MB"),
     ],
 )
 def test_unreadable_file_is_refused_with_its_cause(api_client, content, code):
     assert post_csv(api_client, content).json()["code"] == code
+
+
+def test_symbol_past_the_lookup_limit_is_not_reported_as_unknown(api_client):
+    rows = [f"ZZ{first}{second},1,1\n" for first in "ABC" for second in "ABCDEFGHIJKLMNOPQ"]
+
+    preview = post_csv(api_client, HEADER + "".join(rows) + "AAPL,1,1\n").json()
+
+    reasons = [row["reason"] for row in preview["skipped_rows"]]
+    assert reasons == ["unknown_symbol"] * 50 + ["lookup_limit_reached"]

@@ -33,7 +33,8 @@ class RedactingJsonFormatter(JsonFormatter):
         )
 
     def format(self, record: logging.LogRecord) -> str:
-        if record.exc_info and not record.name.startswith("portfolio_brief."):
+        is_library_error = record.exc_info and not record.name.startswith("portfolio_brief.")
+        if is_library_error or hasattr(record, "request"):
             # Libraries interpolate the exception or the request path into the message.
             record.args = None
         return super().format(record)

@@ -4,6 +4,7 @@ import logging
 
 import pytest
 
+from portfolio_brief.core.errors import ServiceUnavailableError
 from portfolio_brief.core.logs import RedactingJsonFormatter, RequestIdFilter
 
 
@@ -30,6 +31,18 @@ def test_request_log_has_the_route_and_not_the_symbol(api_client, log_output):
     api_client.get("/instruments/US/NVDA/history?range=1W")
 
     assert "history" in log_output.getvalue()
+    assert "NVDA" not in log_output.getvalue()
+
+
+def test_unavailable_service_is_logged_without_the_symbol(api_client, log_output, monkeypatch):
+    def raise_error(*args):
+        raise ServiceUnavailableError
+
+    monkeypatch.setattr("rest_framework.views.APIView.check_throttles", raise_error)
+
+    api_client.get("/instruments/US/NVDA")
+
+    assert "503" in log_output.getvalue()
     assert "NVDA" not in log_output.getvalue()
 
 

@@ -3,7 +3,7 @@ from typing import Any
 from django.conf import settings
 from rest_framework import serializers
 
-from portfolio_brief.accounts.serializers import TimeZoneField
+from portfolio_brief.accounts.serializers import get_time_zone_names
 from portfolio_brief.accounts.sign_in.authorization import redeem_code
 from portfolio_brief.core.choices import Currency, Language
 from portfolio_brief.core.errors import ProblemError
@@ -34,7 +34,7 @@ class AuthorizationUrlSerializer(serializers.Serializer[Any]):
 class SignInCallbackSerializer(serializers.Serializer[Any]):
     code = serializers.CharField(max_length=128)
     code_verifier = serializers.CharField(min_length=43, max_length=128)
-    time_zone = TimeZoneField(required=False)
+    time_zone = serializers.CharField(required=False)
     language = serializers.ChoiceField(Language.choices, required=False)
     display_currency = serializers.ChoiceField(
         Currency.choices, required=False, help_text="Applies to a new account only."
@@ -44,6 +44,9 @@ class SignInCallbackSerializer(serializers.Serializer[Any]):
         user = redeem_code(attrs.pop("code"), attrs.pop("code_verifier"))
         if user is None:
             raise InvalidAuthorizationCodeError
+        # A device can report a zone such as GMT+09:00, which must not prevent signing in.
+        if attrs.get("time_zone") not in get_time_zone_names():
+            attrs.pop("time_zone", None)
         return {"user": user, "device_preferences": attrs}
 
 

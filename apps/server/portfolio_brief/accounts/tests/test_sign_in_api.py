@@ -67,6 +67,12 @@ def test_new_account_adopts_the_preferences_of_the_device(client):
     assert User.objects.values(*preferences).get() == preferences
 
 
+def test_unknown_device_time_zone_does_not_prevent_sign_in(client):
+    response = exchange_code(client, obtain_authorization_code(client), time_zone="GMT+09:00")
+
+    assert (response.status_code, User.objects.get().time_zone) == (200, "America/New_York")
+
+
 def test_existing_account_keeps_its_display_currency(client):
     user = UserFactory(display_currency="USD", last_active_at=timezone.now())
 

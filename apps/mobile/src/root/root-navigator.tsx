@@ -1,8 +1,8 @@
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ReviewScreen } from '~/review';
 import { SignInScreen } from '~/auth';
 import { BriefReaderScreen } from '~/briefs';
 import { ConnectBrokerageScreen } from '~/brokerage';
@@ -10,6 +10,7 @@ import { AddHoldingScreen, HoldingDetailScreen, HoldingFormScreen } from '~/hold
 import { ImportHoldingsScreen } from '~/imports';
 import type { RootStackParamList } from '~/navigation';
 import { SampleHomeScreen } from '~/portfolio';
+import { ReviewScreen } from '~/review';
 import { useIsSignedIn } from '~/session';
 import {
   AppearanceSettingsScreen,
@@ -31,6 +32,8 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const screenOptions: StackNavigationOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
+    // The library's default turns off swiping back along with the animation.
+    gestureEnabled: Platform.OS === 'ios',
     ...(isMotionReduced && { animation: 'none' }),
   };
   // For screens with a close button: they slide up, and keep the full screen and its safe area.

@@ -31,12 +31,21 @@ describe('parseAmount', () => {
     expect(parseAmount(text, ',')).toBe(expected);
   });
 
-  it.each(['', '.', '$', 'ten', '1e5', '1.2.3', '1,23,4', '7,0000', '5-'])(
-    'rejects "%s"',
-    (text) => {
-      expect(parseAmount(text, '.')).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    '.',
+    '$',
+    'ten',
+    '1e5',
+    '1.2.3',
+    '1,23,4',
+    '7,0000',
+    '1000,000',
+    '10000,0000',
+    '5-',
+  ])('rejects "%s"', (text) => {
+    expect(parseAmount(text, '.')).toBeNull();
+  });
 });
 
 describe('formatAmountInput', () => {

@@ -8,8 +8,8 @@ const IGNORED_TEXT = /US\$|USD|KRW|[\s$₩원'’]/gi;
 const POINT_NOTATION = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 const COMMA_NOTATION = /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/;
 
-/** Four-digit groups such as "7,0000" are a Korean habit, and not a decimal comma. */
-const FOUR_DIGIT_GROUP = /^[1-9]\d{0,3},\d{4}$/;
+/** "7,0000" and "1000,000" are mistyped groups of digits, and not a decimal comma. */
+const IRREGULAR_GROUP = /^([1-9]\d*,\d{4}|[1-9]\d{3,},\d{3})$/;
 
 /**
  * Parses a typed or pasted amount into a decimal string, or returns null.
@@ -18,7 +18,7 @@ const FOUR_DIGIT_GROUP = /^[1-9]\d{0,3},\d{4}$/;
 export function parseAmount(text: string, decimalSeparator: DecimalSeparator): string | null {
   const signedText = text.normalize('NFKC').replace(IGNORED_TEXT, '');
   const digits = signedText.replace(/^[-−]/, '');
-  if (!/\d/.test(digits) || (decimalSeparator === '.' && FOUR_DIGIT_GROUP.test(digits))) {
+  if (!/\d/.test(digits) || (decimalSeparator === '.' && IRREGULAR_GROUP.test(digits))) {
     return null;
   }
   const match =

@@ -34,6 +34,10 @@ describe('the stored cache', () => {
     expect(await readAfterRestart(['/instruments', { query: 'sam' }], {})).toBeUndefined();
   });
 
+  it('omits the price that fills in a cost', async () => {
+    expect(await readAfterRestart(['/instruments/US/AAPL'], {})).toBeUndefined();
+  });
+
   it('omits a response that is 14 days old', async () => {
     expect(await readAfterRestart(['/briefs/1'], {}, Date.now() - 14 * DAY_MS)).toBeUndefined();
   });

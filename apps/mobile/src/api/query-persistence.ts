@@ -15,12 +15,15 @@ import { matchPath } from './query-client';
 const RETENTION_MS = 14 * 24 * 60 * 60 * 1000;
 
 const isSampleQuery = matchPath(/^\/sample$/);
-const isSearchQuery = matchPath(/^\/instruments$/);
+/** Search results, and the price with which a new holding's cost is filled in. */
+const isTransientQuery = matchPath(/^\/instruments(\/[^/]+\/[^/]+)?$/);
 
 /** The library's default drops a query whose refetch failed, which is every query while offline. */
 function shouldDehydrateQuery(query: Query): boolean {
   const { data, dataUpdatedAt } = query.state;
-  return data !== undefined && Date.now() - dataUpdatedAt < RETENTION_MS && !isSearchQuery(query);
+  return (
+    data !== undefined && Date.now() - dataUpdatedAt < RETENTION_MS && !isTransientQuery(query)
+  );
 }
 
 function isPaginated(data: unknown): data is InfiniteData<unknown> {

@@ -17,10 +17,11 @@ interface NewHoldingFormProps {
 
 function NewHoldingForm({ symbol, market, quantity }: NewHoldingFormProps) {
   const portfolioQuery = useGetPortfolio();
-  const detailQuery = useGetInstrument(market, symbol, { query: { refetchOnMount: 'always' } });
+  // Never cached, because an old price would become the cost when this request fails.
+  const detailQuery = useGetInstrument(market, symbol, { query: { gcTime: 0 } });
 
-  // A cached price can be days old, and it would become the cost.
-  if (!detailQuery.isFetchedAfterMount || portfolioQuery.isPending) {
+  // `isPending` would recur on each retry of a failed portfolio request, and discard the input.
+  if (detailQuery.isPending || !portfolioQuery.isFetched) {
     return <HoldingSkeleton />;
   }
   if (detailQuery.data === undefined) {

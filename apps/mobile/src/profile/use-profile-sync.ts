@@ -1,15 +1,11 @@
-import {
-  getGetProfileQueryKey,
-  useGetProfile,
-  useUpdateProfile,
-} from '@portfolio-brief/api-client';
-import { useQueryClient } from '@tanstack/react-query';
+import { useGetProfile } from '@portfolio-brief/api-client';
 import { useEffect, useEffectEvent } from 'react';
 
 import { setPreferences, useLanguage, usePreferences } from '~/preferences';
 import { useOnSessionEnd } from '~/session';
 
 import { getDeviceTimeZone } from './time-zone';
+import { useSaveProfile } from './use-save-profile';
 
 function clearUnsavedCurrency(): void {
   setPreferences({ unsavedCurrency: null });
@@ -20,20 +16,15 @@ function clearUnsavedCurrency(): void {
  * It compares them after each fetch of the profile, which also retries a failed save.
  */
 export function useProfileSync(): void {
-  const queryClient = useQueryClient();
   const { data: profile, dataUpdatedAt } = useGetProfile();
   const language = useLanguage();
   const unsavedCurrency = usePreferences((preferences) => preferences.unsavedCurrency);
 
-  const { mutate, isPending, isSuccess } = useUpdateProfile({
-    mutation: {
-      onSuccess: async (savedProfile) => {
-        await queryClient.cancelQueries({ queryKey: getGetProfileQueryKey() });
-        queryClient.setQueryData(getGetProfileQueryKey(), savedProfile);
-        if (savedProfile.display_currency === usePreferences.getState().unsavedCurrency) {
-          clearUnsavedCurrency();
-        }
-      },
+  const { mutate, isPending, isSuccess } = useSaveProfile({
+    onSuccess: (savedProfile) => {
+      if (savedProfile.display_currency === usePreferences.getState().unsavedCurrency) {
+        clearUnsavedCurrency();
+      }
     },
   });
 

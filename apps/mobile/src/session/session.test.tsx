@@ -2,6 +2,7 @@ import {
   advanceTime,
   buildHolding,
   buildPortfolio,
+  buildProfile,
   createFakeBackend,
   neverRespond,
   refuse,
@@ -59,6 +60,19 @@ describe('the session', () => {
     await advanceTime(CACHE_WRITE_INTERVAL_MS);
 
     expect(await readStorage()).not.toMatch(/TSLA|investor@example\.com/);
+  });
+
+  it('does not store a profile whose save completes after it has ended', async () => {
+    const app = await renderAccountWithTesla();
+    let sendReply = (_reply: object) => {};
+    app.backend.respond('PATCH /profile', () => new Promise((resolve) => (sendReply = resolve)));
+    await app.user.press(screen.getByRole('radio', { name: 'KRW' }));
+    await expireSession(app);
+
+    sendReply(buildProfile());
+    await advanceTime(CACHE_WRITE_INTERVAL_MS);
+
+    expect(await readStorage()).not.toContain('investor@example.com');
   });
 
   it('ends when the socket reports a revoked token', async () => {

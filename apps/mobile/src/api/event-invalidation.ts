@@ -1,3 +1,4 @@
+import { getGetPortfolioQueryKey } from '@portfolio-brief/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { matchPath } from './query-client';
@@ -32,7 +33,16 @@ export async function refreshQueriesForEvent(
   await queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }
 
-/** Call after a write to holdings, so that screens update without waiting for the socket. */
-export function refreshHoldingQueries(queryClient: QueryClient): Promise<void> {
-  return refreshQueriesForEvent(queryClient, 'holdings.changed');
+/**
+ * Call after a write to holdings, so that screens update without waiting for the socket.
+ * Resolves with the portfolio, and does not wait for the history, notes or briefs.
+ */
+export async function refreshHoldingQueries(queryClient: QueryClient): Promise<void> {
+  const filters = { predicate: matchPath(OUTDATED_PATHS['holdings.changed']) };
+  await queryClient.cancelQueries(filters);
+  void queryClient.invalidateQueries(filters);
+  await queryClient.refetchQueries(
+    { queryKey: getGetPortfolioQueryKey() },
+    { cancelRefetch: false },
+  );
 }

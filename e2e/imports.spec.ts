@@ -25,7 +25,7 @@ test('a Korean brokerage file is saved only after confirmation', async ({ page, 
     .click();
 
   await chooseFile(page, 'Choose a CSV file', KOREAN_SAMPLE);
-  await expect(page.getByLabel(/^Samsung Electronics, 10 shares.*Avg cost ₩71,000/)).toBeVisible();
+  await expect(page.getByLabel(/^Samsung Electronics, 10 shares at ₩71,000/)).toBeVisible();
   expect(await getPositions(api)).toEqual([]);
   await page.getByRole('button', { name: 'Import 3 positions' }).click();
 

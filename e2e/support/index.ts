@@ -5,4 +5,4 @@ export { connectBrokerage, controlFakeBrokerage, getPortalButton } from './fake-
 export { API_URL, test } from './fixtures';
 export { VARIED_HOLDINGS } from './portfolios';
 export { openSignInPage, signInByEmailCode } from './sign-in-page';
-export type { HoldingInput, ServerApi } from './server-api';
+export type { ServerApi } from './server-api';

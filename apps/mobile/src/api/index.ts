@@ -3,6 +3,7 @@ export { ConnectivityBanner } from './connectivity-banner';
 export { useConnectivity, useIsOffline } from './connectivity-store';
 export { refreshHoldingQueries } from './event-invalidation';
 export { createIdempotencyKey } from './idempotency-key';
+export { OfflineNotice } from './offline-notice';
 export { createQueryClient } from './query-client';
 export { QueryErrorState } from './query-error-state';
 export { startQueryPersistence } from './query-persistence';

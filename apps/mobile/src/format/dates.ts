@@ -14,7 +14,7 @@ const TIMESTAMP_STYLES = {
   weekdayDate: DATE_STYLES.weekday,
   dateTime: { ...DATE_STYLES.short, hour: 'numeric', minute: '2-digit' },
   time: { hour: 'numeric', minute: '2-digit' },
-  weekdayTime: { weekday: 'long', hour: 'numeric', minute: '2-digit' },
+  weekdayName: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;

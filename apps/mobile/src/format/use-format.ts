@@ -49,12 +49,20 @@ function createFormatters(t: TFunction<'common'>, language: Language, areAmounts
     return t(amount === '1' ? 'share' : 'shares', { amount });
   }
 
+  /** Joins a row's parts for a screen reader, which would read a mask as four bullets. */
+  function formatSpokenLabel(...parts: (string | null)[]): string {
+    return parts.filter(Boolean).join(', ').replaceAll(HIDDEN_AMOUNT, t('hiddenAmount'));
+  }
+
   return {
     areAmountsHidden,
+    formatCost: (cost: Big.BigSource | null, currency: Currency) =>
+      mask(formatPrice(cost, currency)),
     formatMoney: (amount: Big.BigSource | null, currency: Currency, options?: SignOptions) =>
       mask(formatMoney(amount, currency, options)),
     formatQuantity: (quantity: Big.BigSource) => mask(formatQuantity(quantity)),
     formatPosition,
+    formatSpokenLabel,
     formatPrice,
     formatPercent,
     formatDate: (date: string, style?: DateStyle) => formatDate(date, language, style),
@@ -70,7 +78,7 @@ function createFormatters(t: TFunction<'common'>, language: Language, areAmounts
 
 type Formatters = ReturnType<typeof createFormatters>;
 
-/** Formatters for the current language. Money and quantities are masked while amounts are hidden. */
+/** Formatters for the current language. Hidden amounts mask money, costs and quantities. */
 export function useFormat(): Formatters {
   const { t } = useTranslation('common');
   const language = useLanguage();

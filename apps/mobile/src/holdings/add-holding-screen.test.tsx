@@ -114,6 +114,15 @@ describe('Add Holding', () => {
     });
   });
 
+  it('shows how a cash amount was read', async () => {
+    const { user } = await renderAddHolding();
+    await user.press(screen.getByRole('radio', { name: 'Cash' }));
+
+    await user.paste(screen.getByLabelText('Amount'), '1200,5');
+
+    expect(screen.getByLabelText('Position value, $1,200.50')).toBeOnTheScreen();
+  });
+
   it('refuses cents after the currency changes to won', async () => {
     const { user } = await renderAddHolding();
     await user.press(screen.getByRole('radio', { name: 'Cash' }));

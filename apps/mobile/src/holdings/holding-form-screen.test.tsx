@@ -11,6 +11,7 @@ import {
   renderApp,
 } from '@portfolio-brief/dev/testing';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 const COST_LABEL = 'Cost per share (optional)';
 const NEW_HOLDING_PARAMS = { symbol: 'AAPL', market: 'US', quantity: '1' };
@@ -63,6 +64,38 @@ describe('adding a holding', () => {
 
     expect(await screen.findByRole('button', { name: /^AAPL, 10 shares/ })).toBeOnTheScreen();
     expect(services.haptics.events).toEqual(['success']);
+  });
+
+  it('returns to Home without waiting for the chart', async () => {
+    const { backend, save } = await renderForm();
+    backend.respond('GET /portfolio', buildPortfolio());
+    backend.respond('GET /portfolio/history', neverRespond);
+
+    await save();
+
+    expect(await screen.findByRole('button', { name: /^AAPL, 10 shares/ })).toBeOnTheScreen();
+  });
+
+  it('never fills the cost with the price of an earlier visit', async () => {
+    const { backend, user } = await renderForm();
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await advanceTime(1_000);
+    backend.respond('GET /instruments/US/AAPL', refuse(500, 'server_error'));
+
+    await user.press(screen.getByRole('button', { name: 'AAPL' }));
+
+    expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+  });
+
+  it('announces a field error to screen readers', async () => {
+    const { fill } = await renderForm();
+
+    await fill('Shares', '0');
+
+    await screen.findByRole('alert');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter more than 0 shares.',
+    );
   });
 
   it('disables Save and shows an error when the quantity is 0', async () => {

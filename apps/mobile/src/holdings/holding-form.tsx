@@ -3,14 +3,13 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline } from '~/api';
+import { OfflineNotice, useIsOffline } from '~/api';
 import { CURRENCY_SYMBOLS, isKoreanMarket } from '~/format';
 import { useAppNavigation } from '~/navigation';
 import { Button, Footer, InlineError, ScreenScrollView, SegmentedControl } from '~/ui';
 
 import { AmountField } from './amount-field';
 import { DiscardChangesSheet } from './discard-changes-sheet';
-import { OfflineNotice } from './offline-notice';
 import { PositionPreview } from './position-preview';
 import { findManualHolding, getInstrumentCurrency, getQuantityUnit } from './position.rules';
 import { useHoldingErrorMessage } from './use-holding-error-message';

@@ -5,19 +5,18 @@ import { View } from 'react-native';
 
 import { QueryErrorState } from '~/api';
 import { useAppNavigation } from '~/navigation';
-import { Button, EmptyState, ScreenScrollView, Skeleton } from '~/ui';
+import { Button, EmptyState, ScreenScrollView, Skeleton, SkeletonGroup } from '~/ui';
 
 export function HoldingSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-6 px-4 pt-3">
+    <SkeletonGroup className="gap-6 px-4 pt-3">
       <View className="flex-row items-center gap-3">
         <Skeleton className="h-10 w-10" />
         <Skeleton className="h-4 w-32" />
       </View>
       <Skeleton className="h-[72px]" />
       <Skeleton className="h-[72px]" />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -30,7 +30,7 @@ export function HoldingSummary({ holding, sessions }: HoldingSummaryProps) {
           {isKoreanMarket(market) || isCash ? symbol : getInstrumentName(holding)}
         </Text>
         <Tag label={t(`common:markets.${market}`)} />
-        {holding.source === 'brokerage' && <Tag tone="accent" label={t('detail.synced')} />}
+        {holding.source === 'brokerage' && <Tag tone="accent" label={t('common:synced')} />}
         {isDelayed && <Tag label={t('common:delayed')} />}
         {isSimulated(quote) && <Tag label={t('common:simulatedPrices')} />}
         {quote && !isLive && (

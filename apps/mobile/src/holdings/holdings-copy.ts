@@ -33,7 +33,7 @@ const en = {
     newTotal: 'New total',
     newAverageCost: 'New average cost',
     alreadySaved: 'Your first save went through. Open the holding to change it.',
-    discardTitle: 'Discard your changes?',
+    discardTitle: 'Discard changes?',
     discardMessage: 'What you typed hasn’t been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
@@ -74,7 +74,6 @@ const en = {
     error: 'We couldn’t load the chart.',
   },
   detail: {
-    synced: 'synced',
     asOf: 'As of {{time}}',
     missingTitle: 'This holding is gone',
     missingMessage: 'It was deleted, or removed by a brokerage sync.',
@@ -166,7 +165,6 @@ const ko: typeof en = {
     error: '차트를 불러오지 못했어요.',
   },
   detail: {
-    synced: '연동',
     asOf: '{{time}} 기준',
     missingTitle: '보유 내역에 없는 종목이에요',
     missingMessage: '삭제되었거나 증권사 연동에서 빠졌어요.',

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline } from '~/api';
+import { OfflineNotice, useIsOffline } from '~/api';
 import { Icon, IconButton, ScreenScrollView, TextField } from '~/ui';
 
 import { BulkAddOptions } from './bulk-add-options';
-import { OfflineNotice } from './offline-notice';
 import { PopularTickers } from './popular-tickers';
 import { SearchResults } from './search-results';
 

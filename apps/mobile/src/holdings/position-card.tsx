@@ -1,18 +1,31 @@
 import type { Holding } from '@portfolio-brief/api-client';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { getChangeTone, selectAmount, useFormat } from '~/format';
 import { useDisplayCurrency } from '~/profile';
-import { Card, Text, type Tone } from '~/ui';
+import { Card, Text, useMinTextWidth, type Tone } from '~/ui';
 
 import { getInstrumentCurrency, getQuantityUnit } from './position.rules';
 
-const COLUMN_CLASS_NAME = 'max-w-full grow gap-3';
+const ROW_CLASS_NAME = 'flex-row flex-wrap gap-3';
 
-function Statistic({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
+interface StatisticProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+  style?: ViewStyle;
+}
+
+function Statistic({ label, value, tone, style }: StatisticProps) {
+  const { formatSpokenLabel } = useFormat();
   return (
-    <View accessible aria-label={`${label}, ${value}`} className="gap-0.5">
+    <View
+      accessible
+      aria-label={formatSpokenLabel(label, value)}
+      className="shrink gap-0.5"
+      style={style}
+    >
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
@@ -30,39 +43,45 @@ export function PositionCard({ holding }: { holding: Holding }) {
   const { cost_per_unit: cost, cost_currency: costCurrency, cost_gain: gain } = holding;
 
   const value = selectAmount(holding.value, currency);
+  const valueText = value === null ? t('common:noPrice') : format.formatMoney(value, currency);
+  const quantityText = format.formatQuantity(holding.quantity);
   const gainText = format.formatMoney(gain, costCurrency, { isSigned: true });
   const percentText = format.formatPercent(holding.cost_gain_pct, { isSigned: true });
+  const costText =
+    cost === null ? t('position.unknownCost') : format.formatCost(cost, costCurrency);
+
+  // Both rows share these widths. The columns stack when an amount would break across lines.
+  const leftStyle = {
+    flexGrow: 1,
+    flexBasis: useMinTextWidth(`${valueText} ${quantityText}`, 'body'),
+  };
+  const rightStyle = { flexGrow: 2, flexBasis: useMinTextWidth(`${gainText} ${costText}`, 'body') };
 
   return (
     <Card className="gap-3">
-      {/* The columns stack when a long amount would otherwise break across lines. */}
-      <View className="flex-row flex-wrap gap-3">
-        <View className={COLUMN_CLASS_NAME}>
+      <View className={ROW_CLASS_NAME}>
+        <Statistic label={t('position.value')} value={valueText} style={leftStyle} />
+        {gain !== null && (
           <Statistic
-            label={t('position.value')}
-            value={value === null ? t('common:noPrice') : format.formatMoney(value, currency)}
+            label={t('position.gain')}
+            value={holding.cost_gain_pct === null ? gainText : `${gainText} (${percentText})`}
+            tone={getChangeTone(gain)}
+            style={rightStyle}
           />
-          <Statistic
-            label={t(`form.quantity.${getQuantityUnit(holding.market)}`)}
-            value={format.formatQuantity(holding.quantity)}
-          />
-        </View>
-        <View className={COLUMN_CLASS_NAME}>
-          {gain !== null && (
-            <Statistic
-              label={t('position.gain')}
-              value={holding.cost_gain_pct === null ? gainText : `${gainText} (${percentText})`}
-              tone={getChangeTone(gain)}
-            />
-          )}
-          <Statistic
-            label={t('position.averageCost')}
-            value={
-              cost === null ? t('position.unknownCost') : format.formatPrice(cost, costCurrency)
-            }
-            tone={cost === null ? 'secondary' : undefined}
-          />
-        </View>
+        )}
+      </View>
+      <View className={ROW_CLASS_NAME}>
+        <Statistic
+          label={t(`form.quantity.${getQuantityUnit(holding.market)}`)}
+          value={quantityText}
+          style={leftStyle}
+        />
+        <Statistic
+          label={t('position.averageCost')}
+          value={costText}
+          tone={cost === null ? 'secondary' : undefined}
+          style={rightStyle}
+        />
       </View>
       {holding.market === 'CRYPTO' && (currency === 'KRW' || costCurrency === 'KRW') && (
         <Text variant="caption" tone="secondary">

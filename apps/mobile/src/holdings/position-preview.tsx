@@ -23,10 +23,11 @@ interface PositionPreviewProps {
 }
 
 function PreviewLine({ label, value }: { label: string; value: string }) {
+  const { formatSpokenLabel } = useFormat();
   return (
     <View
       accessible
-      aria-label={`${label}, ${value}`}
+      aria-label={formatSpokenLabel(label, value)}
       className="flex-row flex-wrap justify-between gap-x-3"
     >
       <Text tone="secondary">{label}</Text>
@@ -43,9 +44,6 @@ export function PositionPreview(props: PositionPreviewProps) {
   const { t } = useTranslation('holdings');
   const format = useFormat();
   const isCash = instrument.market === 'CASH';
-  if (isCash && heldHolding === undefined) {
-    return null;
-  }
 
   const result = position && heldHolding ? mergePositions(heldHolding, position, rate) : position;
   const price =
@@ -53,7 +51,7 @@ export function PositionPreview(props: PositionPreviewProps) {
   const value =
     result && price && format.formatMoney(price.times(result.quantity), result.costCurrency);
   const total = result && format.formatPosition({ ...instrument, quantity: result.quantity });
-  const averageCost = result && format.formatPrice(result.cost, result.costCurrency);
+  const averageCost = result && format.formatCost(result.cost, result.costCurrency);
 
   return (
     <View className="gap-3">
@@ -70,6 +68,9 @@ export function PositionPreview(props: PositionPreviewProps) {
         <PreviewLine label={t('form.newAverageCost')} value={averageCost ?? UNKNOWN_VALUE} />
       )}
       {!isCash && <PreviewLine label={t('position.value')} value={value ?? UNKNOWN_VALUE} />}
+      {isCash && !heldHolding && (
+        <PreviewLine label={t('position.value')} value={total ?? UNKNOWN_VALUE} />
+      )}
       {instrument.market === 'CRYPTO' && position?.costCurrency === 'KRW' && (
         <Text variant="caption" tone="secondary">
           {t('position.convertedCrypto')}

@@ -1,4 +1,3 @@
-import { reviewCopy } from '~/review/review-copy';
 import { askCopy } from '~/ask/ask-copy';
 import { authCopy } from '~/auth/auth-copy';
 import { briefsCopy } from '~/briefs/briefs-copy';
@@ -10,6 +9,7 @@ import { notesCopy } from '~/notes/notes-copy';
 import { notificationsCopy } from '~/notifications/notifications-copy';
 import { playerCopy } from '~/player/player-copy';
 import { portfolioCopy } from '~/portfolio/portfolio-copy';
+import { reviewCopy } from '~/review/review-copy';
 import { settingsCopy } from '~/settings/settings-copy';
 
 import { commonCopy } from './common-copy';

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '~/api';
+import { OfflineNotice, useIsOffline } from '~/api';
 import {
   Banner,
   Button,
@@ -24,13 +24,13 @@ interface FilePromptProps {
 }
 
 export function FilePrompt({ isReading, errorMessage, onPick }: FilePromptProps) {
-  const { t } = useTranslation(['imports', 'common']);
+  const { t } = useTranslation('imports');
   const isOffline = useIsOffline();
   const pickLabel = errorMessage === undefined ? t('pick') : t('pickAnother');
   return (
     <>
       <ScreenScrollView hasFooter>
-        {isOffline && <Banner tone="warning" message={t('common:offlineAction')} />}
+        <OfflineNotice />
         {errorMessage !== undefined && (
           <Banner tone="danger" icon={CircleAlert} message={errorMessage} />
         )}

@@ -40,9 +40,7 @@ const findConfirmButton = () => screen.findByRole('button', { name: 'Import 1 po
 it('shows the positions without saving them', async () => {
   const { backend } = await pickFile(buildPreview());
 
-  expect(
-    await screen.findByLabelText('AAPL, 10 shares, $2,040.00, Avg cost $150.00'),
-  ).toBeVisible();
+  expect(await screen.findByLabelText('AAPL, 10 shares at $150.00, $2,040.00')).toBeVisible();
   expect(backend.getRequests(CONFIRM_ROUTE)).toEqual([]);
 });
 
@@ -61,6 +59,15 @@ it('saves the positions on confirmation and returns to Home', async () => {
     replaced_holding_ids: [],
     removed_holding_ids: [],
   });
+});
+
+it('returns from the positions to the file prompt', async () => {
+  const { user } = await pickFile(buildPreview());
+  await findConfirmButton();
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('button', { name: 'Choose a CSV file' })).toBeOnTheScreen();
 });
 
 it('names the row, value and cause of a skipped row', async () => {

@@ -25,7 +25,7 @@ export function ImportHoldingsScreen() {
   const caption = skippedCount > 0 ? t('skippedCaption', { count: skippedCount }) : t('notSaved');
   return (
     <Screen>
-      <Header title={t('confirmTitle')} leading="back" onLeadingPress={csvImport.discardPreview} />
+      <Header title={t('confirmTitle')} />
       <ConfirmPositions
         source={{ icon: FileSpreadsheet, title: preview.fileName, caption }}
         positions={preview.positions}

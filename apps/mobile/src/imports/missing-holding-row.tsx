@@ -23,7 +23,7 @@ export function MissingHoldingRow({ position, isRemoved, onToggle }: MissingHold
     <Pressable
       role="checkbox"
       aria-checked={isRemoved}
-      aria-label={t('missing.removeHolding', { title, quantity })}
+      aria-label={format.formatSpokenLabel(t('missing.removeHolding', { title, quantity }))}
       onPress={onToggle}
       className="active:opacity-60"
     >

@@ -2,7 +2,7 @@ import type { PositionPreview } from '@portfolio-brief/api-client';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HIDDEN_AMOUNT, selectAmount, useFormat } from '~/format';
+import { selectAmount, useFormat } from '~/format';
 import { useDisplayCurrency } from '~/profile';
 import { InstrumentAvatar, ListRow, Text } from '~/ui';
 
@@ -20,11 +20,15 @@ export function PositionRow({ position, choice, isSyncedQuantityShown }: Positio
   const { currency } = useDisplayCurrency();
   const formatQuantity = (quantity: string) => format.formatPosition({ ...position, quantity });
 
-  function describeCost() {
-    if (position.market === 'CASH') return null;
-    if (position.cost_per_unit === null) return t('noCost');
-    const cost = format.formatPrice(position.cost_per_unit, position.cost_currency);
-    return t('cost', { cost: format.areAmountsHidden ? HIDDEN_AMOUNT : cost });
+  function describePosition() {
+    const quantity = formatQuantity(position.quantity);
+    if (position.market === 'CASH') {
+      return position.symbol === currency ? t('common:assetClasses.cash') : quantity;
+    }
+    const { cost_per_unit: cost, cost_currency: costCurrency } = position;
+    return cost === null
+      ? t('withoutCost', { quantity })
+      : t('withCost', { quantity, cost: format.formatCost(cost, costCurrency) });
   }
 
   function describeOverlap() {
@@ -36,36 +40,28 @@ export function PositionRow({ position, choice, isSyncedQuantityShown }: Positio
   }
 
   const title = format.getInstrumentTitle(position);
-  const quantity = formatQuantity(position.quantity);
+  const subtitle = describePosition();
   const amount = selectAmount(position.value, currency);
   const value = amount === null ? t('common:noPrice') : format.formatMoney(amount, currency);
-  const cost = describeCost();
   const overlap = describeOverlap();
   const syncedWarning =
     isSyncedQuantityShown && position.synced_quantity !== null
       ? t('alsoSynced', { quantity: formatQuantity(position.synced_quantity) })
       : null;
-  const sentence = [title, quantity, value, cost, overlap, syncedWarning]
-    .filter(Boolean)
-    .join(', ');
 
   return (
-    <View accessible aria-label={sentence}>
+    <View
+      accessible
+      aria-label={format.formatSpokenLabel(title, subtitle, value, overlap, syncedWarning)}
+    >
       <ListRow
         leading={<InstrumentAvatar instrument={position} />}
         title={title}
-        subtitle={quantity === value ? t('common:assetClasses.cash') : quantity}
+        subtitle={subtitle}
         trailing={
-          <View className="items-end gap-0.5">
-            <Text weight="semibold" tone={amount === null ? 'secondary' : undefined} isNumeric>
-              {value}
-            </Text>
-            {cost !== null && (
-              <Text variant="caption" tone="secondary" isNumeric>
-                {cost}
-              </Text>
-            )}
-          </View>
+          <Text weight="semibold" tone={amount === null ? 'secondary' : undefined} isNumeric>
+            {value}
+          </Text>
         }
       />
       {overlap !== null && (

@@ -5,6 +5,7 @@ import {
   type RequestOptions,
 } from '@portfolio-brief/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createIdempotencyKey, refreshHoldingQueries } from '~/api';
@@ -73,23 +74,27 @@ export function useCsvImport() {
   });
   const importMutation = useMutation({
     mutationFn: sendConfirmation,
-    onSuccess: () => refreshHoldingQueries(queryClient),
+    onSuccess: async (_result, { preview }) => {
+      await refreshHoldingQueries(queryClient);
+      haptics.notifySuccess();
+      showToast(t('imported', { count: preview.positions.length }), 'success');
+    },
   });
 
   function confirmImport(confirmation: Confirmation) {
-    importMutation.mutate(confirmation, {
-      onSuccess() {
-        haptics.notifySuccess();
-        showToast(t('imported', { count: confirmation.preview.positions.length }), 'success');
-        navigation.popTo('Tabs');
-      },
-    });
+    importMutation.mutate(confirmation, { onSuccess: () => navigation.popTo('Tabs') });
   }
 
-  function discardPreview() {
-    previewMutation.reset();
-    importMutation.reset();
-  }
+  // From a preview, the header's and Android's back buttons both return to the file prompt.
+  useEffect(() =>
+    navigation.addListener('beforeRemove', (event) => {
+      if (previewMutation.isSuccess && event.data.action.type === 'GO_BACK') {
+        event.preventDefault();
+        previewMutation.reset();
+        importMutation.reset();
+      }
+    }),
+  );
 
   const error = previewMutation.error ?? importMutation.error;
   return {
@@ -99,6 +104,5 @@ export function useCsvImport() {
     isImporting: importMutation.isPending,
     pickFile: () => pickMutation.mutate(),
     confirmImport,
-    discardPreview,
   };
 }

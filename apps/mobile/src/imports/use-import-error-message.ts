@@ -2,6 +2,7 @@ import { ApiError } from '@portfolio-brief/api-client';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '~/api';
+import { formatQuantity } from '~/format';
 
 import { importsCopy } from './imports-copy';
 
@@ -20,7 +21,10 @@ export function useImportErrorMessage(): (error: Error) => string {
     }
     if (error instanceof ApiError && isWordedCode(error.code)) {
       const { limit, row_number: row } = error.problem;
-      return t(`problems.${error.code}`, { limit, row });
+      return t(`problems.${error.code}`, {
+        limit: typeof limit === 'number' ? formatQuantity(limit) : limit,
+        row,
+      });
     }
     return getGenericMessage(error);
   };

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatQuantity, getChangeTone, HIDDEN_AMOUNT, selectAmount, useFormat } from '~/format';
+import { formatQuantity, getChangeTone, selectAmount, useFormat } from '~/format';
 import { Divider, ListRow, Sheet, Text } from '~/ui';
 
 import { getDayChangeDates } from './day-change.rules';
@@ -21,12 +21,11 @@ interface ChangeLineProps {
 }
 
 function ChangeLine({ title, subtitle, amount, currency, isTotal = false }: ChangeLineProps) {
-  const { t } = useTranslation('portfolio');
-  const amountText = useFormat().formatMoney(amount, currency, { isSigned: true });
-  const spokenAmount = amountText.replace(HIDDEN_AMOUNT, t('hiddenAmount'));
+  const { formatMoney, formatSpokenLabel } = useFormat();
+  const amountText = formatMoney(amount, currency, { isSigned: true });
   return (
     <ListRow
-      accessibilityLabel={`${title}, ${spokenAmount}, ${subtitle}`}
+      accessibilityLabel={formatSpokenLabel(title, amountText, subtitle)}
       title={title}
       subtitle={subtitle}
       trailing={

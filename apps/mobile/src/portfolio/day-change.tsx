@@ -31,14 +31,17 @@ export function DayChange({ portfolio, currency }: DayChangeProps) {
   const canOpenBreakdown = hasBreakdown(portfolio, currency);
   const amountText = format.formatMoney(change, currency, { isSigned: true });
   const percentText = format.formatPercent(percent, { isSigned: true });
+  const changeText = percent === null ? amountText : `${amountText} (${percentText})`;
+  const dateText = format.formatDateRange(getDayChangeDates(portfolio, currency));
+  const spokenLabel = format.formatSpokenLabel(t('breakdown.title'), changeText, dateText);
   const content = (
     <>
       <Text weight="semibold" tone={getChangeTone(change)} isNumeric>
-        {percent === null ? amountText : `${amountText} (${percentText})`}
+        {changeText}
       </Text>
       <View className="flex-row items-center gap-0.5">
         <Text variant="caption" tone="secondary">
-          {format.formatDateRange(getDayChangeDates(portfolio, currency))}
+          {dateText}
         </Text>
         {canOpenBreakdown && <Icon icon={ChevronRight} size={14} tone="secondary" />}
       </View>
@@ -46,13 +49,18 @@ export function DayChange({ portfolio, currency }: DayChangeProps) {
   );
 
   if (!canOpenBreakdown) {
-    return <View className={LINE_CLASS_NAME}>{content}</View>;
+    return (
+      <View accessible aria-label={spokenLabel} className={LINE_CLASS_NAME}>
+        {content}
+      </View>
+    );
   }
   return (
     <>
       {/* The negative margin gives a 44-point touch target the height of one line. */}
       <Pressable
         role="button"
+        aria-label={spokenLabel}
         accessibilityHint={t('breakdown.hint')}
         onPress={() => setIsSheetVisible(true)}
         className={`${LINE_CLASS_NAME} z-10 -my-3 py-3 active:opacity-60`}

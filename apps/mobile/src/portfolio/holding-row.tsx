@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getChangeTone, HIDDEN_AMOUNT, isKoreanMarket, selectAmount, useFormat } from '~/format';
+import { getChangeTone, isKoreanMarket, selectAmount, useFormat } from '~/format';
 import { InstrumentAvatar, ListCardItem, ListRow, Tag, Text, type TagTone } from '~/ui';
 
 interface HoldingRowProps {
@@ -17,9 +17,9 @@ interface HoldingRowProps {
 }
 
 function useHoldingTags({ holding, isDelayed, isStale }: HoldingRowProps) {
-  const { t } = useTranslation(['portfolio', 'brokerage', 'common']);
+  const { t } = useTranslation(['brokerage', 'common']);
   const tags: { label: string; tone: TagTone; isShown: boolean }[] = [
-    { label: t('synced'), tone: 'accent', isShown: holding.source === 'brokerage' },
+    { label: t('common:synced'), tone: 'accent', isShown: holding.source === 'brokerage' },
     { label: t('brokerage:stale'), tone: 'warning', isShown: isStale },
     { label: t('common:delayed'), tone: 'neutral', isShown: isDelayed },
   ];
@@ -29,28 +29,33 @@ function useHoldingTags({ holding, isDelayed, isStale }: HoldingRowProps) {
 /** Memoized: the query cache keeps an unchanged holding's identity, so its row does not render. */
 export const HoldingRow = memo(function HoldingRow(props: HoldingRowProps) {
   const { holding, currency, isFirst, isLast, onSelect } = props;
-  const { t } = useTranslation(['portfolio', 'common']);
+  const { t } = useTranslation();
   const format = useFormat();
   const tags = useHoldingTags(props);
 
   const title = format.getInstrumentTitle(holding);
-  const position = format.formatPosition(holding);
+  // The amount of cash in the display currency would only repeat its value.
+  const isDisplayCurrencyCash = holding.market === 'CASH' && holding.symbol === currency;
+  const position = isDisplayCurrencyCash ? currency : format.formatPosition(holding);
   const subtitle = isKoreanMarket(holding.market) ? `${holding.symbol} · ${position}` : position;
   const amount = selectAmount(holding.value, currency);
-  const value = amount === null ? t('common:noPrice') : format.formatMoney(amount, currency);
+  const value = amount === null ? t('noPrice') : format.formatMoney(amount, currency);
   const dayChange =
     holding.day_change_pct === null
       ? null
       : format.formatPercent(holding.day_change_pct, { isSigned: true });
-  const sentence = [title, position, value, dayChange, ...tags.map((tag) => tag.label)]
-    .filter(Boolean)
-    .join(', ')
-    .replaceAll(HIDDEN_AMOUNT, t('hiddenAmount'));
+  const tagLabels = tags.map((tag) => tag.label);
 
   return (
     <ListCardItem isFirst={isFirst} isLast={isLast}>
       <ListRow
-        accessibilityLabel={sentence}
+        accessibilityLabel={format.formatSpokenLabel(
+          title,
+          position,
+          value,
+          dayChange,
+          ...tagLabels,
+        )}
         onPress={onSelect && (() => onSelect(holding.id))}
         leading={<InstrumentAvatar instrument={holding} />}
         title={title}

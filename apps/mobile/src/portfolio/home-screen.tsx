@@ -58,7 +58,7 @@ export function HomeScreen() {
           <ConnectivityBanner />
           <PortfolioSummary
             portfolio={portfolio}
-            history={historyQuery.data ?? (historyQuery.isError ? [] : undefined)}
+            history={historyQuery.data ?? (historyQuery.isFetched ? [] : undefined)}
             cachedAt={cachedAt}
           />
           <ConnectionNotices />

@@ -9,7 +9,6 @@ const en = {
   addHolding: 'Add holding',
   hideAmounts: 'Hide amounts',
   showAmounts: 'Show amounts',
-  hiddenAmount: 'amount hidden',
   breakdown: {
     title: 'Day change',
     hint: 'Shows the change by market',
@@ -28,7 +27,6 @@ const en = {
       KRW: 'Each market shows its price moves. The exchange rate line is how much USD/KRW changed the won value of what you hold in dollars.',
     },
   },
-  synced: 'synced',
   empty: {
     title: 'Start with one holding',
     message: 'Your first brief will be ready moments after you add it.',
@@ -38,7 +36,7 @@ const en = {
   },
   sample: {
     title: 'Sample portfolio',
-    message: 'Sign in to see your own',
+    message: 'Sign in to see yours',
     signIn: 'Sign in',
   },
 };
@@ -54,7 +52,6 @@ const ko: typeof en = {
   addHolding: '종목 추가',
   hideAmounts: '금액 숨기기',
   showAmounts: '금액 보기',
-  hiddenAmount: '금액 숨김',
   breakdown: {
     title: '일간 변동',
     hint: '시장별 변동을 보여줘요',
@@ -73,7 +70,6 @@ const ko: typeof en = {
       KRW: '시장별 금액은 가격 변동분이에요. 환율 효과는 환율이 움직여 달러 자산의 원화 가치가 달라진 금액이에요.',
     },
   },
-  synced: '연동',
   empty: {
     title: '한 종목부터 시작해 보세요',
     message: '종목을 추가하면 첫 브리핑이 곧바로 준비돼요.',

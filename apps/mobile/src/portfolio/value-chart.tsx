@@ -18,7 +18,7 @@ interface ValueChartProps {
 /** Keeps its height without data, so that the cards below do not move when the history arrives. */
 export function ValueChart({ points, currency, onScrub }: ValueChartProps) {
   const { t } = useTranslation('portfolio');
-  const { formatMoney, formatPercent } = useFormat();
+  const { formatMoney, formatPercent, formatSpokenLabel } = useFormat();
   const first = points[0];
   const last = points.at(-1);
   const changePercent = getChangePercent(points);
@@ -32,10 +32,12 @@ export function ValueChart({ points, currency, onScrub }: ValueChartProps) {
             values={points.map(({ amount }) => Number(amount))}
             tone={tone}
             height={CHART_HEIGHT}
-            accessibilityLabel={t('chartSummary', {
-              first: formatMoney(first.amount, currency),
-              last: formatMoney(last.amount, currency),
-            })}
+            accessibilityLabel={formatSpokenLabel(
+              t('chartSummary', {
+                first: formatMoney(first.amount, currency),
+                last: formatMoney(last.amount, currency),
+              }),
+            )}
             onScrub={(index) => onScrub(index === null ? undefined : points[index])}
           />
         )}

@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useFormat } from '~/format';
+
 import { Text } from './text';
 
 const MAX_FONT_SIZE = 38;
@@ -10,9 +12,11 @@ const CHARACTER_WIDTH = 0.6;
 /** A screen's main amount. A long one shrinks to stay on one line, at a constant height. */
 export function AmountHeadline({ children }: { children: string }) {
   const { width } = useWindowDimensions();
+  const { formatSpokenLabel } = useFormat();
   const fittedFontSize = (width - SCREEN_PADDING) / (children.length * CHARACTER_WIDTH);
   return (
     <Text
+      aria-label={formatSpokenLabel(children)}
       variant="display"
       isNumeric
       numberOfLines={1}

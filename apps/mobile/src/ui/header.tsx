@@ -29,7 +29,7 @@ export function Header({ title, leading = 'back', onLeadingPress, trailing }: He
       />
       <View className="flex-1">
         {title !== undefined && (
-          <Text role="heading" variant="heading" numberOfLines={1} className="text-center">
+          <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
             {title}
           </Text>
         )}

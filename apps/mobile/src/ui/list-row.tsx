@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Text } from './text';
+import { useMinTextWidth } from './use-min-text-width';
 
-const MIN_WORD_LENGTH = 9;
-const AVERAGE_CHARACTER_WIDTH = 7.5;
 const ROW_CLASS_NAME = 'min-h-[62px] flex-row items-center gap-3 py-2.5';
 
 interface ListRowProps {
@@ -18,12 +17,6 @@ interface ListRowProps {
   accessibilityLabel?: string;
 }
 
-/** Estimates the width below which a word or an amount would break. `trailing` then wraps instead. */
-function getMinTextWidth(text: string): number {
-  const wordLengths = text.split(' ').map((word) => word.length);
-  return Math.max(MIN_WORD_LENGTH, ...wordLengths) * AVERAGE_CHARACTER_WIDTH;
-}
-
 export function ListRow({
   title,
   subtitle,
@@ -33,8 +26,7 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: ListRowProps) {
-  const { fontScale } = useWindowDimensions();
-  const minTextWidth = getMinTextWidth(`${title} ${subtitle ?? ''}`) * fontScale;
+  const minTextWidth = useMinTextWidth(`${title} ${subtitle ?? ''}`, 'caption');
   const content = (
     <>
       {leading}

@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { useMinTextWidth } from './use-min-text-width';
 
 const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 py-1';
 const SWITCH_TRAVEL = 18;
@@ -31,20 +32,25 @@ export function SettingsRow({
   disabled = false,
   onPress,
 }: SettingsRowProps) {
+  const minLabelWidth = useMinTextWidth(label, 'body');
   const isPlain = tone === 'foreground';
   const hasChevron = onPress !== undefined && trailing === undefined && isPlain;
   const content = (
     <>
       {icon && <Icon icon={icon} tone={isPlain ? 'secondary' : tone} />}
-      <Text tone={tone} weight={tone === 'accent' ? 'semibold' : 'regular'} className="shrink grow">
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text tone="secondary" numberOfLines={1} className="max-w-[55%] shrink-0">
-          {value}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <Text
+          tone={tone}
+          weight={tone === 'accent' ? 'semibold' : 'regular'}
+          className="shrink grow"
+          style={{ flexBasis: minLabelWidth }}
+        >
+          {label}
         </Text>
-      )}
-      {hasChevron ? <Icon icon={ChevronRight} size={16} tone="secondary" /> : trailing}
+        {value !== undefined && <Text tone="secondary">{value}</Text>}
+        {trailing}
+      </View>
+      {hasChevron && <Icon icon={ChevronRight} size={16} tone="secondary" />}
     </>
   );
 

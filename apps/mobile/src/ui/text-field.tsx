@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useColors, useThemeScheme } from '~/theme';
 
@@ -77,8 +77,10 @@ export function TextField({
 }
 
 export function InlineError({ message }: { message: string }) {
+  // iOS has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <View accessible role="alert" aria-live="polite" className="flex-row items-center gap-1.5">
+    <View accessible role="alert" className="flex-row items-center gap-1.5">
       <Icon icon={CircleAlert} size={14} tone="danger" />
       <Text variant="caption" tone="danger" className="flex-1">
         {message}

@@ -1,8 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '~/api';
 import { Banner } from '~/ui';
+
+import { useIsOffline } from './connectivity-store';
 
 /** Says why a screen's actions are disabled. */
 export function OfflineNotice() {

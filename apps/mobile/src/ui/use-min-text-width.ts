@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_WORD_LENGTH = 9;
+/** The average advance of an amount's characters, in points. */
+const CHARACTER_WIDTHS = { body: 9.3, caption: 7.5 };
+
+/**
+ * Estimates the width below which a word or an amount in `text` would break.
+ * As a `flexBasis` in a wrapping row, it moves the next item to a new line instead.
+ */
+export function useMinTextWidth(text: string, variant: keyof typeof CHARACTER_WIDTHS): number {
+  const { fontScale } = useWindowDimensions();
+  const wordLength = Math.max(MIN_WORD_LENGTH, ...text.split(' ').map((word) => word.length));
+  return wordLength * CHARACTER_WIDTHS[variant] * fontScale;
+}

@@ -80,8 +80,8 @@ def _find_missing_variables(environment: Environment) -> Iterator[str]:
     for names in ALTERNATIVE_VARIABLES:
         if not any(environment.get(name) for name in names):
             yield f"{' or '.join(names)} is required."
-    for address_name, names in DEPENDENT_VARIABLES.items():
-        for name in names:
+    for address_name, dependent_names in DEPENDENT_VARIABLES.items():
+        for name in dependent_names:
             if environment.get(address_name) and not environment.get(name):
                 yield f"{name} is required when {address_name} is set."
 

@@ -1,5 +1,7 @@
+from channels.routing import URLRouter
 from django.urls import path
 
 from portfolio_brief.accounts.consumers import EventConsumer
 
-websocket_urlpatterns = [path("ws", EventConsumer.as_asgi())]
+# Django's stubs type `path` for HTTP views only.
+websocket_router = URLRouter([path("ws", EventConsumer.as_asgi())])  # type: ignore[arg-type, list-item]

@@ -46,7 +46,7 @@ def idempotent(view_method: ViewMethod) -> ViewMethod:
         request_hash = hashlib.sha256(ascii((request.path, request.data)).encode()).hexdigest()
         with transaction.atomic():
             record, is_new = IdempotencyRecord.objects.get_or_create(
-                user_id=request.user.pk, key=key, defaults={"request_hash": request_hash}
+                user_id=str(request.user.pk), key=key, defaults={"request_hash": request_hash}
             )
             if record.request_hash != request_hash:
                 raise IdempotencyKeyReusedError

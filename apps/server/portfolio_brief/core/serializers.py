@@ -10,8 +10,8 @@ from rest_framework import serializers
 class PlainDecimalField(serializers.DecimalField):
     """A decimal string with exactly the digits of its value: no padding, rounding or exponent."""
 
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(**{"max_digits": None, "decimal_places": None, **kwargs})
+    def __init__(self, *, max_digits: int | None = None, **kwargs: Any) -> None:
+        super().__init__(max_digits=max_digits, decimal_places=None, **kwargs)
 
     def to_representation(self, value: Decimal) -> str:
         return f"{value:f}"

@@ -46,7 +46,7 @@ class SignInStartView(SignInView):
 @extend_schema_view(
     post=extend_schema(operation_id="completeSignIn", tags=["auth"], responses=SessionSerializer)
 )
-class SignInCallbackView(SignInView, LoginView):
+class SignInCallbackView(SignInView, LoginView):  # type: ignore[misc]
     """Exchanges the single-use code for this device's token."""
 
     serializer_class = SignInCallbackSerializer

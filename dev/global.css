@@ -11,3 +11,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Match the phone: a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -12,7 +12,7 @@ async function openNote({ page, api, signIn, translate }: Scene): Promise<void> 
 captureScreen('note', async (scene) => {
   await openNote(scene);
   await scene.page
-    .getByText(scene.translate(/^Describes the price/, /시세 기준$/))
+    .getByText(scene.translate(/^Price as of/, /시세 기준$/))
     .evaluate((caption) => caption.scrollIntoView({ block: 'center' }));
   await scene.capture('note');
 });

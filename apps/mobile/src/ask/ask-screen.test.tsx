@@ -11,7 +11,7 @@ import {
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const ANSWER_TEXT = /Your portfolio is worth \$62,581/;
-const LIMIT_TEXT = 'You’ve asked all 30 questions for today. You can ask again Jan 9, 12:00 AM.';
+const LIMIT_TEXT = 'You’ve asked all 30 questions for today. You can ask again on Jan 9, 12:00 AM.';
 
 async function renderAsk(replies: Record<string, object> = {}) {
   const backend = createFakeBackend();

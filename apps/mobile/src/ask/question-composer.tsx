@@ -19,7 +19,7 @@ interface QuestionComposerProps {
 }
 
 export function QuestionComposer({ disabledReason, isBusy, onSend }: QuestionComposerProps) {
-  const { t } = useTranslation('ask');
+  const { t } = useTranslation(['ask', 'common']);
   const colors = useColors();
   const scheme = useThemeScheme();
   const [draft, setDraft] = useState('');
@@ -88,7 +88,7 @@ export function QuestionComposer({ disabledReason, isBusy, onSend }: QuestionCom
       </View>
       <View className={`flex-row gap-3 px-6 ${draft ? 'justify-between' : 'justify-center'}`}>
         <Text variant="caption" tone="secondary" className="shrink">
-          {t('footer')}
+          {t('common:noAdvice')}
         </Text>
         {draft !== '' && <CharacterCounter length={draft.length} />}
       </View>

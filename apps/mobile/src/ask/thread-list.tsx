@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { Banner, Skeleton } from '~/ui';
+import { Banner, Skeleton, SkeletonGroup } from '~/ui';
 
 import { MessageRow } from './message-row';
 import type { useThread } from './use-thread';
@@ -60,9 +60,8 @@ export function ThreadList({ thread, status, isAnswerPending }: ThreadListProps)
 }
 
 export function ThreadSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3 pt-5">
+    <SkeletonGroup className="gap-3 pt-5">
       <Skeleton className="h-10 w-3/5 self-end" />
       <View className="flex-row gap-2.5">
         <Skeleton className="h-7 w-7" />
@@ -72,6 +71,6 @@ export function ThreadSkeleton() {
           <Skeleton className="h-4 w-1/2" />
         </View>
       </View>
-    </View>
+    </SkeletonGroup>
   );
 }

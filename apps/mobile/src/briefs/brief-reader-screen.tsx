@@ -3,12 +3,20 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { QueryErrorState } from '~/api';
 import { useAppNavigation, type ScreenProps } from '~/navigation';
 import { useColors } from '~/theme';
-import { Button, EmptyState, Header, Screen, ScreenScrollView, Skeleton } from '~/ui';
+import {
+  Button,
+  EmptyState,
+  Header,
+  Screen,
+  ScreenScrollView,
+  Skeleton,
+  SkeletonGroup,
+} from '~/ui';
 
 import { BriefArticle } from './brief-article';
 import { useBrief, useSlotBrief } from './brief-queries';
@@ -59,20 +67,19 @@ function ReaderFrame({ type, children }: PropsWithChildren<{ type: BriefType | u
 }
 
 function Placeholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
-  const { t } = useTranslation();
   return (
     <ScreenScrollView>
       {error ? (
         <QueryErrorState error={error} onRetry={onRetry} />
       ) : (
-        <View accessible role="progressbar" aria-label={t('loading')} className="gap-3 px-1">
+        <SkeletonGroup className="gap-3 px-1">
           <Skeleton className="h-4 w-40" />
           <Skeleton className="h-14" />
           <Skeleton className="h-40" />
           <Skeleton className="h-5" />
           <Skeleton className="h-5" />
           <Skeleton className="h-5 w-2/3" />
-        </View>
+        </SkeletonGroup>
       )}
     </ScreenScrollView>
   );

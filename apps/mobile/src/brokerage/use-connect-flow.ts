@@ -14,7 +14,7 @@ import { parsePortalReturn, type StopReason } from './connect-flow.rules';
 /** The server reads every account from the aggregator before it answers. */
 const AUTHORIZATION_TIMEOUT_MS = 60_000;
 
-export type ConnectStep =
+type ConnectStep =
   | { name: 'opening' }
   | { name: 'portal'; portal: Portal }
   | { name: 'reading' }

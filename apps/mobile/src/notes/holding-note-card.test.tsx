@@ -31,7 +31,7 @@ describe('What moved it', () => {
   it('says when the described price was measured', async () => {
     await openHolding(buildNote({ quoted_at: '2027-01-08T15:15:00Z' }));
 
-    expect(await screen.findByText(/^Describes the price at Jan 8.*10:15\sAM$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Price as of Jan 8.*10:15\sAM$/)).toBeOnTheScreen();
   });
 
   it('opens a headline', async () => {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useErrorMessage } from '~/api';
 import { DatedText, SourceList } from '~/figures';
 import { useFormat } from '~/format';
-import { Button, Card, Skeleton, Text } from '~/ui';
+import { Button, Card, Skeleton, SkeletonGroup, Text } from '~/ui';
 
 export function HoldingNoteCard({ holdingId }: { holdingId: string }) {
   const { t } = useTranslation('notes');
@@ -62,12 +62,11 @@ function NoteError({ error, onRetry }: { error: unknown; onRetry: () => unknown 
 }
 
 function NoteSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-2.5 py-1">
+    <SkeletonGroup className="gap-2.5 py-1">
       <Skeleton className="h-3.5 w-full" />
       <Skeleton className="h-3.5 w-full" />
       <Skeleton className="h-3.5 w-2/3" />
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,6 +1,6 @@
 const en = {
   title: 'What moved it',
-  quotedAt: 'Describes the price at {{time}}',
+  quotedAt: 'Price as of {{time}}',
   retry: 'Retry loading the note',
   unavailable: 'A note will appear here once this holding has a price.',
 };

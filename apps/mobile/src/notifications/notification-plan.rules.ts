@@ -3,12 +3,12 @@ import { BriefType, type Slot } from '@portfolio-brief/api-client';
 const QUIET_START_HOUR = 22;
 const QUIET_END_HOUR = 7;
 
-export interface SlotReference {
+interface SlotReference {
   type: BriefType;
   slotDate: string;
 }
 
-export interface PlannedNotification {
+interface PlannedNotification {
   id: string;
   type: BriefType;
   timestamp: number;

@@ -4,7 +4,7 @@ import type { AudioCache } from '~/services';
 
 export const MAX_DOWNLOAD_COUNT = 30;
 
-export interface DownloadState {
+interface DownloadState {
   /** In download order, oldest first. */
   storedKeys: readonly string[];
   pendingKeys: readonly string[];

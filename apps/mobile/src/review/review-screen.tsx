@@ -2,7 +2,6 @@ import { useGetReview, type Review } from '@portfolio-brief/api-client';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ConnectivityBanner, QueryErrorState, useIsOffline } from '~/api';
 import { DatedText } from '~/figures';
@@ -17,6 +16,7 @@ import {
   Screen,
   ScreenScrollView,
   Skeleton,
+  SkeletonGroup,
   Text,
 } from '~/ui';
 
@@ -52,7 +52,7 @@ export function ReviewScreen() {
 }
 
 function ReviewContent({ review, updateDueAt }: { review: Review; updateDueAt: string | null }) {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation(['review', 'common']);
   const { formatDate, formatTimestamp } = useFormat();
   return (
     <>
@@ -83,7 +83,7 @@ function ReviewContent({ review, updateDueAt }: { review: Review; updateDueAt: s
         </Card>
       ))}
       <Text variant="caption" tone="secondary" className="text-center">
-        {t('footer')}
+        {t('common:noAdvice')}
       </Text>
     </>
   );
@@ -108,9 +108,8 @@ function NoReview() {
 }
 
 function ReviewSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3">
+    <SkeletonGroup className="gap-3">
       <Skeleton className="h-[18px] w-48 self-center" />
       {['concentration', ...ALLOCATION_NAMES].map((name) => (
         <Card key={name} className="gap-4">
@@ -119,6 +118,6 @@ function ReviewSkeleton() {
           <Skeleton className="h-10 w-2/3" />
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,10 +9,19 @@ export function Skeleton({ className }: { className: string }) {
   return <View aria-hidden className={`rounded-input bg-border ${className}`} />;
 }
 
-export function SkeletonList({ rowCount = 3 }: { rowCount?: number }) {
+/** Presents its skeletons to a screen reader as one loading indicator. */
+export function SkeletonGroup({ className, children }: PropsWithChildren<{ className?: string }>) {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <View accessible role="progressbar" aria-label={t('loading')} className={className}>
+      {children}
+    </View>
+  );
+}
+
+export function SkeletonList({ rowCount = 3 }: { rowCount?: number }) {
+  return (
+    <SkeletonGroup>
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} className="h-[62px] flex-row items-center gap-3">
@@ -24,6 +34,6 @@ export function SkeletonList({ rowCount = 3 }: { rowCount?: number }) {
           </View>
         ))}
       </ListCard>
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -14,6 +14,9 @@ captureScreen('review', async (scene) => {
   ).toBeVisible();
   await capture('review');
 
+  await page.getByRole('button', { name: translate('Show all', '모두 보기') }).click();
+  await capture('review-all-sectors');
+
   await page
     .getByText(translate('What it leaves out', '무엇이 빠져 있나요'))
     .scrollIntoViewIfNeeded();
@@ -24,6 +27,13 @@ captureScreen('review', async (scene) => {
     .getByText(translate(/This review updates/, /리뷰를 새로 써요/))
     .scrollIntoViewIfNeeded();
   await capture('review-pending');
+
+  await page.context().setOffline(true);
+  await page
+    .getByText(translate(/^You’re offline/, /^오프라인 상태/))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('review-offline');
 });
 
 const STATES = {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '~/format';
 import { CHART_SERIES } from '~/theme';
-import { AllocationBar, Card, Span, Tag, Text } from '~/ui';
+import { AllocationBar, Card, Tag, Text } from '~/ui';
 
 import { getEqualHoldingCount } from './review.rules';
 
@@ -30,12 +30,13 @@ export function ConcentrationCard({ review }: { review: Review }) {
         </Text>
         {review.is_concentrated && <Tag tone="warning" label={t('concentrated')} />}
       </View>
-      <Text variant="title">
-        {formatPercent(review.concentration_top1_pct, { decimals: 1 })}{' '}
-        <Span tone="secondary" weight="semibold" className="text-heading tracking-normal">
+      {/* In a nested text, Android applies the smaller line height and clips the percentage. */}
+      <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="title">{formatPercent(review.concentration_top1_pct, { decimals: 1 })}</Text>
+        <Text variant="heading" tone="secondary" className="shrink">
           {getInstrumentTitle(review.top_instrument)}
-        </Span>
-      </Text>
+        </Text>
+      </View>
       <AllocationBar segments={[segment]} total={100} />
       <Text variant="caption" tone="secondary" className="mt-1">
         {equalCount === '1' ? t('hhiSingle', { hhi }) : t('hhi', { hhi, equalCount })}

@@ -8,6 +8,21 @@ async function openReview(reply) {
   return { ...app, backend };
 }
 
+const SEVEN_SECTOR_REVIEW = buildReview({
+  allocations: {
+    ...buildReview().allocations,
+    sector: [
+      { key: 'technology', percent: 50 },
+      { key: 'financials', percent: 20 },
+      { key: 'health_care', percent: 10 },
+      { key: 'industrials', percent: 8 },
+      { key: 'energy', percent: 7 },
+      { key: 'materials', percent: 3 },
+      { key: 'utilities', percent: 2 },
+    ],
+  },
+});
+
 describe('Review', () => {
   it('opens from the card on Home', async () => {
     const { user } = await renderApp();
@@ -42,6 +57,20 @@ describe('Review', () => {
     await openReview({ review: buildReview(), update_due_at: null });
 
     expect(await screen.findByLabelText('Unclassified, 13%')).toBeOnTheScreen();
+  });
+
+  it('combines the smallest of many sectors', async () => {
+    await openReview({ review: SEVEN_SECTOR_REVIEW, update_due_at: null });
+
+    expect(await screen.findByLabelText('2 others, 5%')).toBeOnTheScreen();
+  });
+
+  it('lists every sector after Show all', async () => {
+    const { user } = await openReview({ review: SEVEN_SECTOR_REVIEW, update_due_at: null });
+
+    await user.press(await screen.findByRole('button', { name: 'Show all' }));
+
+    expect(screen.getByLabelText('Utilities, 2%')).toBeOnTheScreen();
   });
 
   it('says when a pending update is due', async () => {

@@ -16,7 +16,7 @@ import { useFollowScroll } from './use-follow-scroll';
 
 /** A ready brief's text, with the player below it. */
 export function BriefArticle({ brief }: { brief: Brief }) {
-  const { t } = useTranslation('briefs');
+  const { t } = useTranslation(['briefs', 'common']);
   const { formatDate } = useFormat();
   const isOffline = useIsOffline();
   const track = useBriefTrack(brief);
@@ -24,7 +24,7 @@ export function BriefArticle({ brief }: { brief: Brief }) {
   const spokenIndex = useTrackState(track, (state) =>
     state.track === null ? -1 : getSpokenIndex(brief.paragraph_timings, state.positionSeconds),
   );
-  const { scrollRef, recordTextLayout, recordParagraphLayout, suspendFollowing, resumeFollowing } =
+  const { scrollRef, scrollProps, recordTextLayout, recordParagraphLayout, resumeFollowing } =
     useFollowScroll(spokenIndex);
   useBriefOpened(brief);
 
@@ -40,11 +40,7 @@ export function BriefArticle({ brief }: { brief: Brief }) {
 
   return (
     <>
-      <ScrollView
-        ref={scrollRef}
-        onScrollBeginDrag={suspendFollowing}
-        contentContainerClassName="gap-2 px-5 pb-6"
-      >
+      <ScrollView ref={scrollRef} {...scrollProps} contentContainerClassName="gap-2 px-5 pb-6">
         <View className="gap-1 pb-1">
           <Text variant="caption" tone="secondary">
             {t('dataAsOf', { date: formatDate(brief.data_as_of, 'full') })}
@@ -74,7 +70,7 @@ export function BriefArticle({ brief }: { brief: Brief }) {
           </View>
         )}
         <Text variant="caption" tone="secondary" className="pt-2 text-center">
-          {t('disclaimer')}
+          {t('common:noAdvice')}
         </Text>
       </ScrollView>
       <MiniPlayer hiddenAudioKey={track?.audioKey} />

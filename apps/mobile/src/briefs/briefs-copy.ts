@@ -1,7 +1,7 @@
 const en = {
   title: 'Briefs',
   brief: 'Brief',
-  next: 'Next: {{type}}, {{time}}',
+  next: 'Next: {{type}}, {{weekday}} {{time}}',
   dataAsOf: 'Data as of {{date}}',
   minutes: '{{minutes}} min',
   listenMinutes: '{{minutes}} min listen',
@@ -10,7 +10,6 @@ const en = {
   contributions: 'What moved your total',
   sampleContributions: 'What moved the total',
   sources: 'Sources',
-  disclaimer: 'Explains, does not advise',
   seeAll: 'See all briefs',
   loadEarlier: 'Load earlier briefs',
   audio: {
@@ -37,7 +36,7 @@ const en = {
 const ko: typeof en = {
   title: '브리핑',
   brief: '브리핑',
-  next: '다음: {{type}}, {{time}}',
+  next: '다음: {{type}}, {{weekday}} {{time}}',
   dataAsOf: '{{date}} 기준',
   minutes: '{{minutes}}분',
   listenMinutes: '{{minutes}}분 듣기',
@@ -46,7 +45,6 @@ const ko: typeof en = {
   contributions: '내 자산 변동 요인',
   sampleContributions: '자산 변동 요인',
   sources: '출처',
-  disclaimer: '설명만 하고, 투자를 권유하지 않아요',
   seeAll: '모든 브리핑 보기',
   loadEarlier: '지난 브리핑 더 보기',
   audio: {

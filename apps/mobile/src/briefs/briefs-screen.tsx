@@ -16,10 +16,10 @@ import {
   ListCardItem,
   Screen,
   SectionHeader,
-  SkeletonList,
   useRefreshControl,
 } from '~/ui';
 
+import { BriefListSkeleton } from './brief-list-skeleton';
 import { useBriefPages } from './brief-queries';
 import { BriefRow } from './brief-row';
 import { groupBySlotDate, type BriefSection } from './briefs.rules';
@@ -85,13 +85,7 @@ function ListPlaceholder({ pages }: { pages: BriefPages }) {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   if (pages.isLoadingError) return <QueryErrorState error={pages.error} onRetry={pages.refetch} />;
-  if (pages.isPending) {
-    return (
-      <View className="pt-4">
-        <SkeletonList rowCount={4} />
-      </View>
-    );
-  }
+  if (pages.isPending) return <BriefListSkeleton />;
   return (
     <EmptyState icon={Headphones} title={t('empty.title')} message={t('empty.message')}>
       <Button

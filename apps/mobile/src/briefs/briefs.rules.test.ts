@@ -1,4 +1,4 @@
-import { getBarLayout, getListenMinutes, getSpokenIndex } from './briefs.rules';
+import { getBarLayout, getFollowOffset, getListenMinutes, getSpokenIndex } from './briefs.rules';
 
 const TIMINGS = [
   { start: 4, end: 19.5 },
@@ -18,6 +18,22 @@ describe('getSpokenIndex', () => {
     [45, 1],
   ])('at %d seconds is %d', (positionSeconds, expectedIndex) => {
     expect(getSpokenIndex(TIMINGS, positionSeconds)).toBe(expectedIndex);
+  });
+});
+
+describe('getFollowOffset', () => {
+  const viewport = { y: 100, height: 600 };
+
+  it('does not scroll to a visible paragraph', () => {
+    expect(getFollowOffset({ y: 500, height: 200 }, viewport)).toBeNull();
+  });
+
+  it('centers a paragraph that ends below the viewport', () => {
+    expect(getFollowOffset({ y: 600, height: 200 }, viewport)).toBe(400);
+  });
+
+  it('shows the start of a paragraph that is taller than the viewport', () => {
+    expect(getFollowOffset({ y: 600, height: 800 }, viewport)).toBe(600);
   });
 });
 

@@ -14,6 +14,11 @@ interface Bar extends Contribution {
   width: number;
 }
 
+interface VerticalRange {
+  y: number;
+  height: number;
+}
+
 export function isBeingWritten({ status }: Brief): boolean {
   return status === 'queued' || status === 'generating';
 }
@@ -39,6 +44,15 @@ export function getSpokenIndex(
   return (
     timings.filter(({ start }) => start <= positionSeconds + SEEK_TOLERANCE_SECONDS).length - 1
   );
+}
+
+/** Returns the scroll offset that centers `paragraph`, or null when all of it is visible. */
+export function getFollowOffset(paragraph: VerticalRange, viewport: VerticalRange): number | null {
+  const isVisible =
+    paragraph.y >= viewport.y && paragraph.y + paragraph.height <= viewport.y + viewport.height;
+  if (isVisible) return null;
+  const margin = Math.max(viewport.height - paragraph.height, 0) / 2;
+  return Math.max(paragraph.y - margin, 0);
 }
 
 /** Lays the bars out on one scale: losses extend left of `axis`, and gains right of it. */

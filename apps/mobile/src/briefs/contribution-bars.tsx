@@ -12,6 +12,7 @@ const BAR_CLASSES = { gain: 'bg-gain', loss: 'bg-loss', secondary: 'bg-secondary
 const MAX_CHART_FONT_SCALE = 1.3;
 /** The width of a tabular digit at the caption size. */
 const CHARACTER_WIDTH = 8.2;
+const SHORT_LABEL_MAX_LENGTH = 10;
 const TEXT_PROPS = {
   variant: 'caption',
   weight: 'semibold',
@@ -39,6 +40,8 @@ export function ContributionBars({ brief }: { brief: Brief }) {
   // One width for every amount keeps the axis at the same position in each row.
   const characterCount = Math.max(...rows.map(({ amountText }) => amountText.length));
   const amountWidth = characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_CHART_FONT_SCALE);
+  const hasLongLabel = rows.some(({ label }) => label.length > SHORT_LABEL_MAX_LENGTH);
+  const labelWidthClass = hasLongLabel ? 'w-[40%]' : 'w-[31%]';
 
   return (
     <View
@@ -57,10 +60,10 @@ export function ContributionBars({ brief }: { brief: Brief }) {
       </View>
       {rows.map(({ label, amountText, tone, start, width }, index) => (
         <View key={index} className="flex-row items-center gap-2">
-          <Text {...TEXT_PROPS} className="w-[31%] shrink py-[3px]">
+          <Text {...TEXT_PROPS} className={`shrink py-[3px] ${labelWidthClass}`}>
             {label}
           </Text>
-          <View className="flex-1 justify-center self-stretch">
+          <View className="min-w-10 flex-1 justify-center self-stretch">
             <View className="absolute inset-y-0 w-px bg-border" style={{ left: toPercent(axis) }} />
             <View
               className={`h-2 min-w-[2px] rounded-full ${BAR_CLASSES[tone]}`}

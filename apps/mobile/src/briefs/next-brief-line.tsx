@@ -20,7 +20,8 @@ export function NextBriefLine({ slots }: { slots: readonly Slot[] }) {
       <Text variant="caption" tone="secondary" className="flex-1">
         {t('next', {
           type: t(`common:briefTypes.${nextSlot.type}`),
-          time: formatTimestamp(nextSlot.scheduled_at, 'weekdayTime'),
+          weekday: formatTimestamp(nextSlot.scheduled_at, 'weekdayName'),
+          time: formatTimestamp(nextSlot.scheduled_at, 'time'),
         })}
       </Text>
     </View>

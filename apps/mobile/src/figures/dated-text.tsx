@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 
 import { DatedParagraph } from './dated-paragraph';
 import type { TextVariant } from './dated-word';
@@ -11,8 +11,8 @@ interface DatedTextProps extends StoredText {
   /** The index of the paragraph to highlight. */
   activeIndex?: number;
   onParagraphPress?: (index: number) => void;
-  /** Receives a paragraph's offset from the top of the text. */
-  onParagraphLayout?: (index: number, offsetY: number) => void;
+  /** Receives a paragraph's layout, relative to the top of the text. */
+  onParagraphLayout?: (index: number, layout: LayoutRectangle) => void;
 }
 
 /** Draws generated text. Each figure carries its date, and opens a sheet that explains it. */
@@ -40,7 +40,7 @@ export function DatedText({
           variant={variant}
           isActive={index === activeIndex}
           onPress={onParagraphPress && (() => onParagraphPress(index))}
-          onLayout={(event) => onParagraphLayout?.(index, event.nativeEvent.layout.y)}
+          onLayout={(event) => onParagraphLayout?.(index, event.nativeEvent.layout)}
           onFigurePress={setSelectedFigure}
         />
       ))}

@@ -29,7 +29,7 @@ export function PlayerControls({ track, isPreparing, unplayableMessage }: Player
 
   return (
     <View
-      className="border-t border-border bg-card px-6"
+      className="border-t border-border bg-card px-5"
       style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
     >
       <View className="min-h-[50px] justify-center">

@@ -20,4 +20,7 @@ export const browserFileExchange: FileExchange = {
     const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
+
+  // The preview stores no copy of a file.
+  async deleteCopies() {},
 };

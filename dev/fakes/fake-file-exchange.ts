@@ -13,4 +13,8 @@ export class FakeFileExchange implements FileExchange {
   async shareCsv(fileName: string, text: string): Promise<void> {
     this.sharedFiles.push({ fileName, text });
   }
+
+  async deleteCopies(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
 }

@@ -4,15 +4,33 @@ import { shareAsync } from 'expo-sharing';
 import { systemFileExchange } from './system-file-exchange';
 
 const mockWrite = jest.fn();
+const mockDeleteDirectory = jest.fn();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function File(...segments: string[]) {
-    return { uri: segments.join('/'), create: jest.fn(), write: mockWrite };
-  },
-}));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    uri: string;
+
+    constructor(...segments: (string | Entry)[]) {
+      this.uri = segments.join('/');
+    }
+    toString() {
+      return this.uri;
+    }
+    create() {}
+  }
+  class File extends Entry {
+    write = mockWrite;
+    async move(directory: Entry) {
+      this.uri = `${directory}/${this.uri.split('/').pop()}`;
+    }
+  }
+  class Directory extends Entry {
+    delete = () => mockDeleteDirectory(this.uri);
+  }
+  return { Directory, File, Paths: { cache: 'file:///cache' } };
+});
 
 describe('systemFileExchange', () => {
   it('returns the picked file under its original name', async () => {
@@ -21,7 +39,7 @@ describe('systemFileExchange', () => {
 
     expect(await systemFileExchange.pickCsv()).toMatchObject({
       name: 'positions.csv',
-      content: { uri: 'file:///cache/1.csv' },
+      content: { uri: 'file:///cache/csv-files/1.csv' },
     });
   });
 
@@ -35,9 +53,15 @@ describe('systemFileExchange', () => {
     await systemFileExchange.shareCsv('holdings.csv', 'symbol\nAAPL');
 
     expect(mockWrite).toHaveBeenCalledWith('symbol\nAAPL');
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/holdings.csv', {
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/csv-files/holdings.csv', {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',
     });
+  });
+
+  it('deletes the directory of picked and shared files', async () => {
+    await systemFileExchange.deleteCopies();
+
+    expect(mockDeleteDirectory).toHaveBeenCalledWith('file:///cache/csv-files');
   });
 });

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from '~/services';
@@ -14,20 +14,34 @@ const CSV_MIME_TYPES = [
   'application/vnd.ms-excel',
 ];
 
+function getCopyDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'csv-files');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
 export const systemFileExchange: FileExchange = {
   async pickCsv() {
     const { assets } = await getDocumentAsync({ type: CSV_MIME_TYPES });
     const asset = assets?.[0];
-    return asset ? { name: asset.name, content: new File(asset.uri) } : null;
+    if (asset === undefined) return null;
+    // The picker has copied the user's file to the cache.
+    const copy = new File(asset.uri);
+    await copy.move(getCopyDirectory());
+    return { name: asset.name, content: copy };
   },
 
   async shareCsv(fileName, text) {
-    const file = new File(Paths.cache, fileName);
+    const file = new File(getCopyDirectory(), fileName);
     file.create({ overwrite: true });
     file.write(text);
     await shareAsync(file.uri, {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',
     });
+  },
+
+  async deleteCopies() {
+    getCopyDirectory().delete();
   },
 };

@@ -6,6 +6,8 @@ import type { TabParamList } from '~/navigation';
 import { useBriefNotifications } from '~/notifications';
 import { HomeScreen } from '~/portfolio';
 import { useProfileSync } from '~/profile';
+import { useServices } from '~/services';
+import { useOnSessionEnd } from '~/session';
 import { SettingsScreen } from '~/settings';
 
 import { TabBar } from './tab-bar';
@@ -14,8 +16,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 /** Stays mounted for the whole session, so it also runs the session's background hooks. */
 export function TabNavigator() {
+  const { files } = useServices();
   useProfileSync();
   useBriefNotifications();
+  useOnSessionEnd(() => files.deleteCopies());
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -34,6 +34,16 @@ it('clears the token and returns to Sample Home after the deletion', async () =>
   expect(await services.tokenStore.getToken()).toBeNull();
 });
 
+it('deletes the exported file along with the account', async () => {
+  const { services, user } = await typeConfirmation('DELETE');
+  await services.files.shareCsv('holdings.csv', 'Symbol,Quantity');
+
+  await user.press(getDeleteButton());
+
+  await screen.findByText('Your account was deleted.');
+  expect(services.files.sharedFiles).toEqual([]);
+});
+
 it('stays signed in and shows the error when the deletion fails', async () => {
   const { backend, services, user } = await typeConfirmation('DELETE');
   backend.respond('DELETE /account', refuse(500, 'server_error'));

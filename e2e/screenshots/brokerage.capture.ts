@@ -11,6 +11,10 @@ captureScreen('brokerage', async ({ page, api, signIn, translate, capture }) => 
   await expect(getPortalButton(page, 'Deny')).toBeVisible();
   await capture('brokerage-portal');
 
+  await getButton('Close', '닫기').click();
+  await capture('brokerage-cancelled');
+
+  await getButton('Try again', '다시 시도').click();
   await getPortalButton(page, 'Deny').click();
   await expect(getButton('Try again', '다시 시도')).toBeVisible();
   await capture('brokerage-denied');

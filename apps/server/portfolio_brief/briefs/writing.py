@@ -13,6 +13,7 @@ from django.db.models import Case, Value, When
 from portfolio_brief.briefs.audio.services import NO_AUDIO
 from portfolio_brief.briefs.audio.storage import DELETE_FILES_HANDLER
 from portfolio_brief.briefs.content.generation import build_story, generate_brief_fields
+from portfolio_brief.briefs.first_brief import schedule_rewrite
 from portfolio_brief.briefs.jobs import (
     MAX_ATTEMPT_COUNT,
     build_enqueued_job,
@@ -124,7 +125,13 @@ def _write_brief(
     except Exception:
         logger.exception("Writing a brief failed", extra={"brief_id": brief.id})
         return False
-    return _store_text(brief, fields, now)
+    if not _store_text(brief, fields, now):
+        return False
+    is_first_version = brief.type == BriefType.FIRST and not brief.body
+    if is_first_version and brief.user_id and not story.valuation.is_complete:
+        # The prices of a large import, or after a gateway failure, arrive in the background.
+        schedule_rewrite(brief.user_id, now)
+    return True
 
 
 @transaction.atomic

@@ -6,6 +6,7 @@ from portfolio_brief.briefs.models import Brief
 from portfolio_brief.briefs.tasks import dispatch_briefs
 from portfolio_brief.briefs.tests.factories import BriefFactory
 from portfolio_brief.briefs.tests.fakes import run_commit_hooks
+from portfolio_brief.markets.tests.factories import get_instrument, set_quote
 
 pytestmark = pytest.mark.usefixtures("market_closes", "broker")
 
@@ -67,6 +68,17 @@ def test_only_brief_is_rewritten_a_minute_after_a_change(save_holding, broker, c
     broker.deliver_all()
 
     assert "You have 2 holdings" in get_first_brief().body
+
+
+def test_brief_without_a_price_is_rewritten_when_the_price_has_arrived(save_holding, broker, clock):
+    save_holding("KO")
+    broker.deliver_next()
+    set_quote(get_instrument("KO"), 60, 59)
+    clock.shift(timedelta(minutes=1))
+
+    broker.deliver_all()
+
+    assert "worth [$120]" in get_first_brief().body
 
 
 def test_each_change_postpones_the_rewrite(save_holding, broker, clock):

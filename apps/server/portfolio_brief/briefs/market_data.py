@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from functools import cached_property
 
 from portfolio_brief.briefs.slots import INTRADAY_TYPES, MAX_PRICE_WAIT, Slot
-from portfolio_brief.core.choices import BriefType
+from portfolio_brief.core.choices import BriefType, Market
 from portfolio_brief.generation.moves import get_index_quotes
 from portfolio_brief.generation.news import get_citable_headlines
 from portfolio_brief.markets import calendar
@@ -38,7 +38,11 @@ class SlotMarketData:
 
     @property
     def trend_start(self) -> date:
-        return self.period_start - 3 * WEEK if self.period_start else self.slot.slot_date - WEEK
+        if self.period_start:
+            return self.period_start - 3 * WEEK
+        # A first brief can be written on a weekend, which has no closes of its own.
+        day_after_start = self.slot.slot_date - WEEK + calendar.ONE_DAY
+        return calendar.get_previous_session(Market.CASH, day_after_start).date
 
     @cached_property
     def trend_snapshot(self) -> MarketSnapshot:

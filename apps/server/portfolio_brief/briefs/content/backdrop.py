@@ -1,9 +1,9 @@
 """Sentences on the markets around the portfolio: the indexes and the exchange rate."""
 
-from portfolio_brief.briefs.content.phrases import format_phrase
+from portfolio_brief.briefs.content.phrases import Variants, format_phrase
 from portfolio_brief.briefs.content.story import Story
 from portfolio_brief.briefs.content.totals import format_period
-from portfolio_brief.core.choices import Currency, Market
+from portfolio_brief.core.choices import BriefType, Currency, Market
 from portfolio_brief.generation.context import Observation
 from portfolio_brief.generation.markup import join_sentences
 from portfolio_brief.generation.moves import format_index_name, observe_quote
@@ -64,28 +64,27 @@ def describe_exchange_rate(story: Story) -> str | None:
     when = format_period(story, observation)
     change_pct = calculate_percentage(fx.rate - fx.previous_close, fx.previous_close)
     if change_pct is None or is_flat(change_pct):
-        move = format_phrase(
+        return format_phrase(
             context,
             en="The dollar was steady against the won {when}, at {rate}.",
             ko="원·달러 환율은 {when} {rate:으로/로} 큰 변화가 없었어요.",
             when=when,
             rate=rate,
         )
-    else:
-        move = format_phrase(
-            context,
-            en=(
-                "The dollar {change:rose|fell} {pct} against the won {when}, to {rate}.",
-                "In currencies, the dollar {change:strengthened|weakened} {pct} {when}, to {rate}.",
-            ),
-            ko="원·달러 환율은 {when} {pct} {change:올라|내려} {rate:이에요/예요}.",
-            change=change_pct,
-            pct=story.add_change_pct(
-                change_pct, observation, en="Dollar against the won", ko="원·달러 환율 변동률"
-            ),
-            when=when,
-            rate=rate,
-        )
+    move = format_phrase(
+        context,
+        en=(
+            "The dollar {change:rose|fell} {pct} against the won {when}, to {rate}.",
+            "In currencies, the dollar {change:strengthened|weakened} {pct} {when}, to {rate}.",
+        ),
+        ko="원·달러 환율은 {when} {pct} {change:올라|내려} {rate:이에요/예요}.",
+        change=change_pct,
+        pct=story.add_change_pct(
+            change_pct, observation, en="Dollar against the won", ko="원·달러 환율 변동률"
+        ),
+        when=when,
+        rate=rate,
+    )
     return join_sentences(move, _describe_currency_effect(story, observation))
 
 
@@ -138,27 +137,33 @@ def _introduce_index(story: Story, market: str) -> str:
 def _describe_currency_effect(story: Story, observation: Observation) -> str | None:
     if not story.currency_effect:
         return None
-    is_dollar_display = story.context.currency == Currency.USD
-    if not story.movers and not is_flat(story.change_pct):
-        return story.context.translate(
-            en="That is the whole of the change in your total.",
-            ko="총자산이 달라진 건 모두 이 환율 때문이에요.",
-        )
-    return format_phrase(
-        story.context,
-        en=(
+    en: Variants
+    ko: Variants
+    if story.slot.type == BriefType.FIRST:
+        # A new user may not have held anything during the move.
+        en = "On what you hold in {is_usd:won|dollars}, that is a {change:gain|loss} of {amount}."
+        ko = "{is_usd:원화|달러} 자산은 환율로 {amount:이/가} {change:늘어난|줄어든} 셈이에요."
+    elif not story.movers and not is_flat(story.change_pct):
+        en = "That is the whole of the change in your total."
+        ko = "총자산이 달라진 건 모두 이 환율 때문이에요."
+    else:
+        en = (
             "Apart from any price move, that {change:added|took} {amount} {change:to|from} the "
             "{is_usd:dollar|won} value of your {is_usd:won|dollar} holdings.",
             "The rate alone {change:gained|cost} you {amount} on what you hold in "
             "{is_usd:won|dollars}.",
-        ),
-        ko=(
+        )
+        ko = (
             "가격 변동과 별개로, 환율만으로 {is_usd:원화|달러} 자산의 {is_usd:달러|원화} 가치가 "
             "{amount} {change:늘었어요|줄었어요}.",
             "환율 효과만 따로 보면 내 자산이 {amount} {change:늘었어요|줄었어요}.",
-        ),
+        )
+    return format_phrase(
+        story.context,
+        en=en,
+        ko=ko,
         change=story.currency_effect,
-        is_usd=is_dollar_display,
+        is_usd=story.context.currency == Currency.USD,
         amount=story.add_change(
             story.currency_effect, observation, en="Currency effect", ko="환율 효과"
         ),

@@ -42,9 +42,12 @@ def _write_headline(story: Story) -> str:
 
 
 def _describe_holdings(story: Story) -> str:
-    if story.total is None or story.is_cash_only:
+    if story.total is None:
         return totals.describe_total(story)
-    if len(story.holdings) == 1:
+    if story.is_cash_only:
+        en = "You are starting with {total}."
+        ko = "시작하는 자산은 {total:이에요/예요}."
+    elif len(story.holdings) == 1:
         en = "You are starting with one holding, {names}, worth {total}."
         ko = "첫 종목은 {names:이고/고}, 평가금액은 {total:이에요/예요}."
     else:

@@ -85,7 +85,7 @@ def _summarize_movers(story: Story, movers: Sequence[Mover], lead: Mover) -> str
         ko = "{lead} 등 보유 종목 전반이 {change:강세|약세}"
     elif counterweight is None and (net_amount > 0) != (lead.amount > 0):
         en = "The rest of your holdings outweigh {change:a rise|a drop} in {lead}"
-        ko = "{lead} {change:상승|하락}에도 전체로는 {change:약세|강세}"
+        ko = "{lead} {change:상승|하락}에도 나머지 종목은 {change:약세|강세}"
     elif counterweight is None:
         en = (
             "{lead} leads the way {change:up|down}",
@@ -97,7 +97,7 @@ def _summarize_movers(story: Story, movers: Sequence[Mover], lead: Mover) -> str
         ko = "{lead} {change:오르고|내리고} {other} {change:내려|올라} 팽팽"
     elif (net_amount > 0) == (lead.amount > 0):
         en = (
-            "{lead} leads your {change:gain|decline} while {other} {change:slips|rises}",
+            "{lead} leads the {change:gainers|decliners} while {other} {change:slips|rises}",
             "{lead} {change:climbs|falls}, and {other} goes the other way",
         )
         ko = (
@@ -118,17 +118,17 @@ def _summarize_movers(story: Story, movers: Sequence[Mover], lead: Mover) -> str
 
 
 def _get_single_mover_phrases(story: Story, mover: Mover) -> tuple[Variants, Variants]:
-    index_quote = story.market_data.index_quotes.get(mover.instrument.market)
-    index_pct = index_quote.change_pct if index_quote else None
+    index_pct = story.get_index_change_pct(mover)
     if index_pct is None or is_flat(index_pct):
         return (
             ("{lead} {change:gains ground|gives up ground}", "{lead} heads {change:higher|lower}"),
             "{lead} {change:오름세|내림세}",
         )
     if (index_pct > 0) == (mover.amount > 0):
+        # These name the direction only: the body can say that one outpaced the other.
         return (
-            "{lead} {change:rises|falls} with the market",
-            "{lead}도 시장 따라 {change:상승|하락}",
+            "{lead} and the market both {change:rise|fall}",
+            "{lead}, 시장과 동반 {change:상승|하락}",
         )
     return (
         "{lead} {change:rises in a falling|falls in a rising} market",

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
+from portfolio_brief.briefs.content.perspective import format_units
 from portfolio_brief.briefs.content.phrases import format_phrase
 from portfolio_brief.briefs.content.story import Mover, Story
 from portfolio_brief.briefs.content.totals import format_period
@@ -39,10 +40,9 @@ def describe_movers(story: Story, movers: Sequence[Mover], *, is_dated: bool = F
     lead = select_lead(movers)
     if lead is None:
         return [describe_mover(story, movers[0], is_dated=is_dated)] if movers else []
-    others = [mover for mover in movers if mover is not lead]
     paragraphs = [
         join_sentences(
-            _introduce_lead(story, lead, others),
+            _introduce_lead(story, lead) if len(movers) > 1 else None,
             describe_mover(story, lead, is_dated=is_dated),
             describe_mover_news(story, lead, is_required=True),
         )
@@ -89,10 +89,13 @@ def describe_mover_news(story: Story, mover: Mover, *, is_required: bool = False
     return describe_news(story.context, mover.instrument, headlines)
 
 
-def _introduce_lead(story: Story, lead: Mover, others: Sequence[Mover]) -> str | None:
-    if not others:
+def _introduce_lead(story: Story, lead: Mover) -> str | None:
+    """Rank `lead` against the whole portfolio, since the reader takes the claim that way."""
+    other_sizes = [abs(mover.amount) for mover in story.movers if mover is not lead]
+    other_sizes.append(abs(story.currency_effect))
+    if abs(lead.amount) < max(other_sizes):
         return None
-    if abs(lead.amount) > sum(abs(mover.amount) for mover in others):
+    if abs(lead.amount) > sum(other_sizes):
         return format_phrase(
             story.context,
             en=("One holding outweighed the rest.", "The story is mostly one name.", ""),
@@ -110,7 +113,7 @@ def _introduce_second(story: Story, lead: Mover, second: Mover) -> str:
     if (second.amount > 0) == (lead.amount > 0):
         return format_phrase(
             story.context,
-            en=("It had company.", "{change:There was more help.|It was not alone.}"),
+            en=("It had company.", "It was not alone."),
             ko="{change:힘을 보탠|함께 내린} 종목도 있어요.",
             change=second.amount,
         )
@@ -134,7 +137,7 @@ def _describe_contribution(story: Story, mover: Mover) -> str | None:
     if mover.is_flat or is_whole_change or not story.is_visible_amount(mover.amount):
         return None
     en = (
-        "On a position your size, that is a {change:gain|loss} of {amount}.",
+        "On {units}, that comes to a {change:gain|loss} of {amount}.",
         "That {change:added|took} {amount} {change:to|from} your total.",
         "{change:Your stake gained|That cost you} {amount}.",
     )
@@ -151,18 +154,17 @@ def _describe_contribution(story: Story, mover: Mover) -> str | None:
         en=en[0] if is_first else en,
         ko=ko[0] if is_first else ko,
         change=mover.amount,
+        units=format_units(story, mover.instrument, mover.quantity, story.observe_mover(mover)),
         amount=story.add_change(mover.amount, story.observe_mover(mover), **labels),
     )
 
 
 def _describe_own_move(story: Story, mover: Mover) -> str | None:
     """Separate the market's move from the holding's own, where the market explains little."""
-    index_quote = story.market_data.index_quotes.get(mover.instrument.market)
-    if index_quote is None or index_quote.change_pct is None:
+    index_pct = story.get_index_change_pct(mover)
+    if index_pct is None or abs(mover.change_pct) < NOTABLE_CHANGE_PCT:
         return None
-    if abs(mover.change_pct) < NOTABLE_CHANGE_PCT:
-        return None
-    if index_quote.change_pct / mover.change_pct >= OWN_MOVE_RATIO:
+    if index_pct / mover.change_pct >= OWN_MOVE_RATIO:
         return None
     return format_phrase(
         story.context,

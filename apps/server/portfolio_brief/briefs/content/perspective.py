@@ -6,24 +6,34 @@ from decimal import Decimal
 from portfolio_brief.briefs.content.phrases import format_phrase
 from portfolio_brief.briefs.content.story import Story
 from portfolio_brief.core.choices import Currency, Market
-from portfolio_brief.generation.figures import format_quantity
+from portfolio_brief.generation.context import Observation
 from portfolio_brief.generation.markup import join_sentences
 from portfolio_brief.generation.moves import observe_quote
 from portfolio_brief.generation.wording import format_date, is_flat
+from portfolio_brief.markets.models import Instrument
 from portfolio_brief.portfolio.valuation import InstrumentValuation, value_portfolio
 
 
-def format_position(story: Story, holding: InstrumentValuation) -> str:
-    """Return "85 shares of Nvidia" or "0.085 BTC"."""
-    context, instrument = story.context, holding.instrument
-    quantity = format_quantity(holding.quantity)
-    name = instrument.get_name(context.language)
+def format_units(
+    story: Story, instrument: Instrument, quantity: Decimal, observation: Observation
+) -> str:
+    """Return "85 shares" or "0.085 BTC"; in Korean "85주" or "0.085개"."""
+    context = story.context
+    count = context.add_quantity(quantity, instrument, observation)
     if instrument.market == Market.CRYPTO:
-        text = context.translate(en=f"{quantity} {instrument.symbol}", ko=f"{name} {quantity}개")
-    else:
-        unit = "share" if holding.quantity == 1 else "shares"
-        text = context.translate(en=f"{quantity} {unit} of {name}", ko=f"{name} {quantity}주")
-    return context.add_literal(text)
+        symbol = context.add_literal(instrument.symbol)
+        return context.translate(en=f"{count} {symbol}", ko=f"{count}개")
+    noun = "share" if quantity == 1 else "shares"
+    return context.translate(en=f"{count} {noun}", ko=f"{count}주")
+
+
+def format_position(story: Story, holding: InstrumentValuation, observation: Observation) -> str:
+    """Return "85 shares of Nvidia" or "0.085 BTC"."""
+    name = story.context.add_name(holding.instrument)
+    units = format_units(story, holding.instrument, holding.quantity, observation)
+    is_crypto = holding.instrument.market == Market.CRYPTO
+    english = units if is_crypto else f"{units} of {name}"
+    return story.context.translate(en=english, ko=f"{name} {units}")
 
 
 def describe_largest_position(story: Story) -> str | None:
@@ -56,7 +66,7 @@ def describe_largest_position(story: Story) -> str | None:
         en=en,
         ko=ko,
         is_alone=sum(item.instrument.market != Market.CASH for item in story.holdings) == 1,
-        position=format_position(story, holding),
+        position=format_position(story, holding, observation),
         price=context.add_price(
             holding.quote.price, price_label, observation, currency=holding.quote.currency
         ),

@@ -96,7 +96,7 @@ def _describe_subtotal(story: Story, movers: list[Mover]) -> str | None:
     )
     return format_phrase(
         story.context,
-        en="Your {group} together {is_open:were|ended} {change:up|down} {amount}.",
+        en="Your {group} together {is_open:were|finished} {change:up|down} {amount}.",
         ko="보유한 {group:은/는} 합쳐서 {amount} {change:올랐어요|내렸어요}.",
         group=group,
         is_open=story.is_in_progress(movers[0].quote),
@@ -126,7 +126,7 @@ def _describe_other_markets(story: Story, movers: list[Mover]) -> str | None:
     if not story.movers or story.movers[0] in movers or story.movers[0].is_flat:
         return None
     introduction = story.context.translate(
-        en="The biggest move in your total came from elsewhere.",
+        en="The holding that moved your total most is in another market.",
         ko="총자산에 가장 큰 영향을 준 종목은 다른 시장에 있어요.",
     )
     return join_sentences(introduction if movers else None, describe_mover(story, story.movers[0]))

@@ -29,6 +29,7 @@ class Mover:
     """A holding with a known change. `amount` is what its price did to the total."""
 
     instrument: Instrument
+    quantity: Decimal
     quote: QuoteData
     change_pct: Decimal
     amount: Decimal
@@ -102,7 +103,9 @@ class Story:
     def movers(self) -> list[Mover]:
         """Ranked by their contribution in money, not by their percentage."""
         movers = [
-            Mover(holding.instrument, holding.quote, holding.day_change_pct, amount)
+            Mover(
+                holding.instrument, holding.quantity, holding.quote, holding.day_change_pct, amount
+            )
             for holding in self.investments
             if holding.quote
             and holding.day_change_pct is not None
@@ -142,6 +145,13 @@ class Story:
 
     def get_movers(self, *markets: str) -> list[Mover]:
         return [mover for mover in self.movers if mover.instrument.market in markets]
+
+    def get_index_change_pct(self, mover: Mover) -> Decimal | None:
+        """The change of `mover`'s index, if it is for the same session."""
+        index_quote = self.market_data.index_quotes.get(mover.instrument.market)
+        if index_quote is None or index_quote.trading_date != mover.quote.trading_date:
+            return None
+        return index_quote.change_pct
 
     def is_visible_amount(self, amount: Decimal) -> bool:
         return bool(round_half_up(amount, CURRENCY_DECIMAL_PLACES[self.context.currency]))

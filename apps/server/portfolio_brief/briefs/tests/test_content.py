@@ -16,7 +16,12 @@ from portfolio_brief.briefs.tests.stories import (
     write_brief,
 )
 from portfolio_brief.markets.models import FxRate
-from portfolio_brief.markets.tests.factories import add_headline, get_instrument, set_quote
+from portfolio_brief.markets.tests.factories import (
+    add_headline,
+    get_instrument,
+    set_fx_rate,
+    set_quote,
+)
 
 pytestmark = pytest.mark.usefixtures("market_closes")
 
@@ -70,6 +75,14 @@ def test_dollar_cash_gains_in_won_from_the_rate_alone():
 
     assert get_bars(brief) == [("USD/KRW", "14000")]
     assert "That is the whole of the change in your total." in brief["text"]
+
+
+def test_steady_rate_is_not_said_to_cost_anything():
+    set_fx_rate("1400.1", 1400, trading_date=FRIDAY)
+
+    brief = write_brief(US_CLOSE, APPLE, WON)
+
+    assert "The dollar was steady against the won on March 6, at ₩1,400.\n\n" in brief["text"]
 
 
 def test_rate_does_not_make_the_headline_when_prices_did_more():
@@ -153,7 +166,53 @@ def test_midday_describes_an_unfinished_session():
 def test_seoul_close_leads_with_a_korean_stock_even_if_another_moved_more():
     brief = write_brief(SLOTS["kr_close"], NVIDIA, SAMSUNG)
 
-    assert brief["headline"] == "Samsung Electronics falls with the market"
+    assert brief["headline"] == "Samsung Electronics and the market both fall"
+
+
+def test_lead_is_not_called_the_story_when_another_market_moved_more():
+    brief = write_brief(SLOTS["kr_close"], NVIDIA, ("005930", "KOSPI", 1), ("247540", "KOSDAQ", 5))
+
+    assert brief["text"].split("\n\n")[1].startswith("EcoPro BM")
+
+
+def test_lead_is_not_called_the_story_when_the_rate_moved_more():
+    brief = write_brief(US_CLOSE, APPLE, ("NVDA", "US", 3), ("KRW", "CASH", 70_000_000))
+
+    assert brief["text"].split("\n\n")[2].startswith("Apple")
+
+
+def test_holding_is_not_compared_with_an_index_of_another_session():
+    set_quote(get_instrument("005930", "KOSPI"), 72000, 69300, trading_date=date(2026, 3, 9))
+    monday_close = Slot("kr_close", date(2026, 3, 9), datetime(2026, 3, 9, 6, 45, tzinfo=UTC))
+
+    brief = write_brief(monday_close, SAMSUNG, currency="KRW")
+
+    assert "market" not in brief["headline"]
+
+
+def test_first_brief_prices_a_move_on_the_quantity_held():
+    brief = write_brief(SLOTS["first"], APPLE)
+
+    assert "On 10 shares, that comes to a gain of $40." in brief["text"]
+
+
+def test_share_count_is_a_quantity_figure():
+    figures = write_brief(SLOTS["first"], APPLE)["figures"]
+
+    assert {figure["value"] for figure in figures if figure["unit"] == "quantity"} == {"10"}
+
+
+def test_first_brief_reports_no_loss_from_before_the_user_joined():
+    brief = write_brief(SLOTS["first"], WON)
+
+    assert brief["text"].startswith("Welcome to your first brief. You are starting with $495.")
+
+
+def test_first_brief_on_a_saturday_dates_its_trend_from_a_friday():
+    brief = write_brief(SLOTS["first"], APPLE)
+
+    expected_figure = ("120", "2026-02-27", "2026-03-06")
+    assert find_figure(brief, "Current holdings at past closes") == expected_figure
 
 
 def test_weekend_read_compares_friday_with_the_friday_before():

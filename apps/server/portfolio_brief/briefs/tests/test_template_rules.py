@@ -51,6 +51,7 @@ PORTFOLIOS = {
     "one holding": lambda: [APPLE],
     "one Korean stock": lambda: [SAMSUNG],
     "only dollars": lambda: [DOLLARS],
+    "only won": lambda: [WON],
     "two currencies of cash": lambda: [DOLLARS, WON],
     "only crypto": lambda: [BITCOIN],
     "a missing price": lambda: [APPLE, UNPRICED],

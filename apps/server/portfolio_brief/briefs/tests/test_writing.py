@@ -219,7 +219,7 @@ def test_template_text_arrives_when_the_model_fails(brief, broker, settings, res
 
     run_jobs(broker)
 
-    assert Brief.objects.get().headline == "Apple rises with the market"
+    assert Brief.objects.get().headline == "Apple and the market both rise"
 
 
 @pytest.mark.respx(assert_all_called=False)

@@ -1,13 +1,18 @@
 """Fixtures for every server test. Tests run on real PostgreSQL and Redis."""
 
 import copy
+import logging
 import uuid
+from datetime import UTC, datetime
 
 import pytest
+import time_machine
 from django.conf import settings as django_settings
 from django.core.cache import cache
 from django.test import override_settings
 from hypothesis import settings as hypothesis_settings
+from kombu.exceptions import OperationalError
+from redis import RedisError
 from rest_framework.test import APIClient
 
 from config import celery_app
@@ -32,6 +37,24 @@ def _isolate_redis_keys():
     celery_app.conf.broker_transport_options["global_keyprefix"] = f"{key_prefix}:"
     with override_settings(CACHES=caches, CHANNEL_LAYERS=channel_layers):
         yield
+
+
+@pytest.fixture(autouse=True)
+def _start_clock_at_fixed_time():
+    """Saturday, 2026-03-07. The clock ticks, since timeouts and retry deadlines depend on it."""
+    with time_machine.travel(datetime(2026, 3, 7, 15, tzinfo=UTC)):
+        yield
+
+
+@pytest.fixture(autouse=True)
+def _fail_on_commit_hook_error(caplog):
+    """Robust commit hooks log their errors. Only a Redis or broker outage is an expected one."""
+    yield
+    for record in [*caplog.get_records("setup"), *caplog.get_records("call")]:
+        if record.levelno >= logging.ERROR and "on_commit()" in str(record.msg):
+            error = record.exc_info[1]
+            if not isinstance(error, OperationalError | RedisError):
+                raise error
 
 
 @pytest.fixture(autouse=True)

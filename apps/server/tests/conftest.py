@@ -18,8 +18,9 @@ class OwnedIds:
 
 
 @pytest.fixture
-def owned_ids(api_client, simulator, brokerage, run_on_commit):
+def owned_ids(api_client, simulator, brokerage, run_on_commit, settings):
     """Uses every feature as `user`, and returns one id per collection."""
+    settings.SPEECH_SYNTHESIZER = "portfolio_brief.briefs.tests.fakes.SilentSynthesizer"
     with run_on_commit():
         holding = api_client.post(
             "/holdings",

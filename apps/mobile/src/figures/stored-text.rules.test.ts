@@ -31,7 +31,7 @@ describe('parseStoredText', () => {
     expect(getWordTexts('[494원](figure:f1)([3.4%](figure:f1))')).toEqual([['494원', '(3.4%)']]);
   });
 
-  it.each(['1월 8일', 'S&P 500'])('keeps %s on one line', (phrase) => {
+  it.each(['January 8', '1월 8일', 'S&P 500'])('keeps %s on one line', (phrase) => {
     expect(getWordTexts(`A ${phrase} B`)).toEqual([['A', phrase, 'B']]);
   });
 

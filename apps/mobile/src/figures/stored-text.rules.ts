@@ -31,8 +31,8 @@ export interface Paragraph {
 
 const HEADING_PREFIX = '## ';
 const REFERENCE_PATTERN = /\[([^[\]]*)\]\((?:figure|source):([fs]\d+)\)([가-힣]*)/g;
-/** A space, except inside "1월 8일" and "S&P 500". */
-const WORD_SEPARATOR_PATTERN = /(?<!\d월|S&P)\s+/;
+/** A space, except inside "January 8", "1월 8일" and "S&P 500". */
+const WORD_SEPARATOR_PATTERN = /(?<![A-Z][a-z]+(?= \d)|\d월|S&P)\s+/;
 
 /** Returns one paragraph per block of `body`, so an index here is also an index into its timings. */
 export function parseStoredText(storedText: StoredText): Paragraph[] {

@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q, Value
 from django.db.models.functions import Concat, Lower, Replace
@@ -69,6 +70,16 @@ class Instrument(models.Model):
     class Meta:
         constraints = (
             models.UniqueConstraint(fields=("symbol", "market"), name="instrument_unique_key"),
+        )
+        indexes = (
+            models.Index(
+                fields=["symbol"],
+                opclasses=["varchar_pattern_ops"],
+                name="instrument_symbol_prefix",
+            ),
+            GinIndex(
+                fields=["search_text"], opclasses=["gin_trgm_ops"], name="instrument_name_trigrams"
+            ),
         )
 
     def __str__(self) -> str:

@@ -1,3 +1,4 @@
+import type { Currency } from '@portfolio-brief/api-client';
 import Big from 'big.js';
 
 export type DecimalSeparator = '.' | ',';
@@ -31,6 +32,15 @@ export function parseAmount(text: string, decimalSeparator: DecimalSeparator): s
   const [, integer = '', fraction = ''] = match;
   const sign = digits === signedText ? '' : '-';
   return Big(`${sign}0${integer.replace(/\D/g, '')}.${fraction}0`).toFixed();
+}
+
+/** The currency that a pasted amount such as "70,000원" names, or null. */
+export function findAmountCurrency(text: string): Currency | null {
+  const normalizedText = text.normalize('NFKC');
+  if (/KRW|₩|원/i.test(normalizedText)) {
+    return 'KRW';
+  }
+  return /USD|\$/i.test(normalizedText) ? 'USD' : null;
 }
 
 /** Formats a decimal for a text field, such that `parseAmount` returns the same value. */

@@ -1,8 +1,9 @@
-export { parseAmount } from './amount-input';
+export { findAmountCurrency, parseAmount } from './amount-input';
 export { isKoreanMarket, type NamedInstrument } from './instruments';
 export {
   CURRENCY_SYMBOLS,
   formatQuantity,
+  formatRate,
   getChangeTone,
   HIDDEN_AMOUNT,
   selectAmount,

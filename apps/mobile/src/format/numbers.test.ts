@@ -1,4 +1,11 @@
-import { formatMoney, formatPercent, formatPrice, formatQuantity, getChangeTone } from './numbers';
+import {
+  formatMoney,
+  formatPercent,
+  formatPrice,
+  formatQuantity,
+  formatRate,
+  getChangeTone,
+} from './numbers';
 
 describe('formatMoney', () => {
   it.each([
@@ -62,5 +69,14 @@ describe('getChangeTone', () => {
     [null, 'secondary'],
   ])('maps %s to %s', (change, expected) => {
     expect(getChangeTone(change)).toBe(expected);
+  });
+});
+
+describe('formatRate', () => {
+  it.each([
+    ['1425', '1,425.00'],
+    ['1429.945', '1,429.95'],
+  ])('formats %s as %s', (rate, expected) => {
+    expect(formatRate(rate)).toBe(expected);
   });
 });

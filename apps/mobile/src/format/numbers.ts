@@ -79,6 +79,11 @@ export function formatQuantity(quantity: Big.BigSource): string {
   return `${formatSign(value, {})}${formatMagnitude(value)}`;
 }
 
+/** Won per dollar, with two decimals. */
+export function formatRate(rate: Big.BigSource): string {
+  return formatMagnitude(Big(rate), 2);
+}
+
 export function getChangeTone(change: Big.BigSource | null): 'gain' | 'loss' | 'secondary' {
   if (change === null || Big(change).eq(0)) {
     return 'secondary';

@@ -55,14 +55,22 @@ describe('adding a holding', () => {
     });
   });
 
-  it('returns to Home with the new holding and a haptic', async () => {
-    const { backend, services, fill, save } = await renderForm();
+  it('returns to Home with the new holding', async () => {
+    const { backend, fill, save } = await renderForm();
     await fill('Shares', '10');
     backend.respond('GET /portfolio', buildPortfolio());
 
     await save();
 
     expect(await screen.findByRole('button', { name: /^AAPL, 10 shares/ })).toBeOnTheScreen();
+  });
+
+  it('confirms a save with a haptic', async () => {
+    const { services, save } = await renderForm();
+
+    await save();
+
+    await screen.findByText('Start with one holding');
     expect(services.haptics.events).toEqual(['success']);
   });
 
@@ -131,6 +139,18 @@ describe('adding a holding', () => {
     await user.press(screen.getByRole('radio', { name: 'Korean won' }));
 
     expect(screen.getByLabelText(COST_LABEL)).toHaveDisplayValue('140,000');
+  });
+
+  it('saves a pasted cost in the currency that it names', async () => {
+    const { backend, fill, save } = await renderForm();
+    await fill(COST_LABEL, '140,000원');
+
+    await save();
+
+    expect(backend.getRequests('POST /holdings')[0]?.body).toMatchObject({
+      cost_per_unit: '140000',
+      cost_currency: 'KRW',
+    });
   });
 
   it('keeps the cost when the price updates', async () => {

@@ -4,7 +4,7 @@ import Big from 'big.js';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useFormat } from '~/format';
+import { findAmountCurrency, isKoreanMarket, useFormat } from '~/format';
 
 import { createHoldingFormSchema } from './holding-form.schema';
 import {
@@ -74,6 +74,14 @@ export function useHoldingForm(options: HoldingFormOptions) {
       void trigger('quantity');
     }
   }, [instrument.symbol, getValues, trigger]);
+
+  // A pasted "140,000원" must not be saved as dollars. A Korean stock's cost is always in won.
+  const pastedCurrency = isKoreanMarket(instrument.market) ? null : findAmountCurrency(cost);
+  useEffect(() => {
+    if (pastedCurrency !== null) {
+      setValue('costCurrency', pastedCurrency, { shouldDirty: true });
+    }
+  }, [pastedCurrency, setValue]);
 
   /** Converts the prefilled cost, and leaves a typed one as it is. */
   function selectCostCurrency(currency: Currency) {

@@ -7,7 +7,7 @@ import { Button, EmptyState } from '~/ui';
 
 import { useErrorMessage } from './use-error-message';
 
-/** Stands in for content that failed to load and has no cached value. */
+/** The fallback for content that failed to load and has no cached value. */
 export function QueryErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

@@ -15,7 +15,7 @@ function getErrorKey(error: unknown) {
   return error.status === 429 ? 'throttled' : 'refused';
 }
 
-/** Words a failed request for the user. A feature words its own error codes first. */
+/** Maps a failed request to a generic message. A feature maps its own error codes first. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return useCallback((error) => t(`errors.${getErrorKey(error)}`), [t]);

@@ -37,7 +37,7 @@ export function HoldingForm({ holdings = [], children, ...options }: HoldingForm
     useHoldingForm(options);
   const { mutate, error, isPending, isSuccess } = useSaveHolding(instrument, editedHolding);
 
-  // Leaves after the render that turns off the discard question.
+  // Navigates after the render that disables the discard confirmation.
   useEffect(() => {
     if (isSuccess && editedHolding) {
       navigation.goBack();

@@ -20,7 +20,7 @@ export function HoldingSkeleton() {
   );
 }
 
-/** Stands in for a holding that the portfolio `query` does not have: loading, failed or deleted. */
+/** The fallback for a holding that the portfolio `query` lacks: loading, failed or deleted. */
 export function HoldingPlaceholder({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation('holdings');
   const navigation = useAppNavigation();

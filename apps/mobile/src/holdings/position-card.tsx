@@ -53,9 +53,12 @@ export function PositionCard({ holding }: { holding: Holding }) {
   // Both rows share these widths. The columns stack when an amount would break across lines.
   const leftStyle = {
     flexGrow: 1,
-    flexBasis: useMinTextWidth(`${valueText} ${quantityText}`, 'body'),
+    flexBasis: useMinTextWidth(`${t('position.value')} ${valueText} ${quantityText}`, 'body'),
   };
-  const rightStyle = { flexGrow: 2, flexBasis: useMinTextWidth(`${gainText} ${costText}`, 'body') };
+  const rightStyle = {
+    flexGrow: 2,
+    flexBasis: useMinTextWidth(`${t('position.gain')} ${gainText} ${costText}`, 'body'),
+  };
 
   return (
     <Card className="gap-3">

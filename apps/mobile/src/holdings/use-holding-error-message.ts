@@ -9,7 +9,7 @@ const REFUSAL_CODES = [
   'synced_holding_read_only',
 ] as const;
 
-/** Words a failed write to a holding. */
+/** Maps a failed write to a holding to its message. */
 export function useHoldingErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation('holdings');
   const getErrorMessage = useErrorMessage();

@@ -38,11 +38,11 @@ const en = {
   overlap: {
     title_one: '1 is already in your portfolio',
     title_other: '{{count}} are already in your portfolio',
-    pending: 'Choose what to do with the ones you already have.',
+    pending: 'Choose an option above to continue.',
     current: 'You have {{current}} now',
     result: '{{current}} now, {{result}} after',
     replace: { label: 'Replace', caption: 'The same shares. Use these numbers instead of mine.' },
-    add: { label: 'Add', caption: 'Another account. Add these to what I have.' },
+    add: { label: 'Add', caption: 'Another account. Add these to mine.' },
     keep: { label: 'Keep both', caption: 'Another account. Count these and mine.' },
   },
   missing: {

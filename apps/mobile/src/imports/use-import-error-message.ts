@@ -8,7 +8,7 @@ import { importsCopy } from './imports-copy';
 
 export class FileTooLargeError extends Error {}
 
-function isWordedCode(code: string): code is keyof typeof importsCopy.en.problems {
+function isTranslatedCode(code: string): code is keyof typeof importsCopy.en.problems {
   return code in importsCopy.en.problems;
 }
 
@@ -19,7 +19,7 @@ export function useImportErrorMessage(): (error: Error) => string {
     if (error instanceof FileTooLargeError) {
       return t('problems.body_too_large');
     }
-    if (error instanceof ApiError && isWordedCode(error.code)) {
+    if (error instanceof ApiError && isTranslatedCode(error.code)) {
       const { limit, row_number: row } = error.problem;
       return t(`problems.${error.code}`, {
         limit: typeof limit === 'number' ? formatQuantity(limit) : limit,

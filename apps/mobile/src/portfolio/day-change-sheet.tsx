@@ -1,16 +1,11 @@
 import type { Currency, Portfolio } from '@portfolio-brief/api-client';
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatQuantity, getChangeTone, selectAmount, useFormat } from '~/format';
+import { formatRate, getChangeTone, selectAmount, useFormat } from '~/format';
 import { Divider, ListRow, Sheet, Text } from '~/ui';
 
 import { getDayChangeDates } from './day-change.rules';
-
-function formatRate(rate: string): string {
-  return formatQuantity(Big(rate).round(2, Big.roundHalfUp));
-}
 
 interface ChangeLineProps {
   title: string;

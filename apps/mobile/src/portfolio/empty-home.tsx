@@ -4,25 +4,24 @@ import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { ConnectivityBanner, useIsOffline } from '~/api';
+import { OfflineNotice, useIsOffline } from '~/api';
 import { ConnectionNotices } from '~/brokerage';
 import { PopularTickers } from '~/holdings';
 import { useAppNavigation } from '~/navigation';
 import { Button, EmptyState, LargeHeader, Screen, ScreenScrollView } from '~/ui';
 
 export function EmptyHome({ onRefresh }: { onRefresh: () => Promise<unknown> }) {
-  const { t } = useTranslation(['portfolio', 'common']);
+  const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
-  const message = isOffline ? t('common:offlineAction') : t('empty.message');
 
   return (
     <Screen>
       <LargeHeader title={t('title')} />
       <ScreenScrollView onRefresh={onRefresh}>
-        <ConnectivityBanner />
+        <OfflineNotice />
         <ConnectionNotices />
-        <EmptyState icon={ChartPie} title={t('empty.title')} message={message}>
+        <EmptyState icon={ChartPie} title={t('empty.title')} message={t('empty.message')}>
           <Button
             icon={Plus}
             label={t('empty.add')}

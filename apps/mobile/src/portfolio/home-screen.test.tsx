@@ -87,6 +87,14 @@ describe('the holdings', () => {
     expect(screen.getByText('$1,234.00')).toBeOnTheScreen();
   });
 
+  it('state cash in the display currency once', async () => {
+    const cash = buildHolding({ market: 'CASH', symbol: 'USD', quantity: '2040', quote: null });
+
+    await renderHome({ holdings: [cash] });
+
+    expect(screen.getByRole('button', { name: /, USD, \$2,040\.00/ })).toBeOnTheScreen();
+  });
+
   it('use Korean names in Korean', async () => {
     await renderHome({ holdings: [SAMSUNG] }, { language: 'ko' });
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { QueryErrorState } from '~/api';
 import { ScreenScrollView, Skeleton, SkeletonList } from '~/ui';
 
-/** Stands in for a portfolio that is not cached: a skeleton, or the error of its request. */
+/** The fallback for a portfolio that is not cached: a skeleton, or the error of its request. */
 export function PortfolioPlaceholder({
   error,
   onRetry,

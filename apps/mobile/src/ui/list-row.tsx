@@ -30,7 +30,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="shrink grow gap-0.5" style={{ flexBasis: minTextWidth }}>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text weight="semibold" numberOfLines={2} className="shrink">

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_WORD_LENGTH = 9;
+const MIN_LINE_LENGTH = 9;
 /** The average advance of an amount's characters, in points. */
 const CHARACTER_WIDTHS = { body: 9.3, caption: 7.5 };
 
@@ -10,6 +10,7 @@ const CHARACTER_WIDTHS = { body: 9.3, caption: 7.5 };
  */
 export function useMinTextWidth(text: string, variant: keyof typeof CHARACTER_WIDTHS): number {
   const { fontScale } = useWindowDimensions();
-  const wordLength = Math.max(MIN_WORD_LENGTH, ...text.split(' ').map((word) => word.length));
-  return wordLength * CHARACTER_WIDTHS[variant] * fontScale;
+  const wordLengths = text.split(' ').map((word) => word.length);
+  const lineLength = Math.max(Math.min(MIN_LINE_LENGTH, text.length), ...wordLengths);
+  return lineLength * CHARACTER_WIDTHS[variant] * fontScale;
 }

@@ -23,14 +23,20 @@ captureScreen('Sample Home and Sign-in', async (scene) => {
 
   await page.route(`${API_URL}/auth/start`, (route) => route.abort());
   await signInButton.click();
-  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  // The toast slides in until it is 8 points from the top edge.
+  await expect.poll(async () => (await page.getByRole('alert').boundingBox())?.y).toBe(8);
   await capture('sign-in-error');
 });
 
 captureScreen('Home without holdings', async ({ page, signIn, translate, capture }) => {
   await signIn();
   await expect(page.getByText(translate('Start with one holding', '한 종목부터'))).toBeVisible();
+  await expect(page.getByRole('button', { name: 'AAPL' })).toBeAttached();
   await capture('home-empty');
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'AAPL' })).toBeDisabled();
+  await capture('home-empty-offline');
 });
 
 captureScreen('Home', async (scene) => {
@@ -38,6 +44,9 @@ captureScreen('Home', async (scene) => {
   await api.importHoldings(VARIED_HOLDINGS);
   await signIn();
   await waitForChart(scene);
+  await expect(
+    page.getByRole('button', { name: translate(/min listen/, /분 듣기/) }),
+  ).toBeVisible();
   await capture('home');
 
   const chart = getChart(scene);
@@ -103,4 +112,18 @@ captureScreen('Home while loading and after an error', async (scene) => {
   await page.reload();
   await expect(page.getByRole('button', { name: translate('Retry', '다시 시도') })).toBeVisible();
   await capture('home-error');
+});
+
+captureScreen('Sample Home after an error and a crash', async ({ page, translate, capture }) => {
+  await page.route(`${API_URL}/sample*`, (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: translate('Retry', '다시 시도') })).toBeVisible();
+  await capture('sample-home-error');
+
+  await page.route(`${API_URL}/sample*`, (route) => route.fulfill({ json: { portfolio: {} } }));
+  await page.reload();
+  await expect(
+    page.getByRole('button', { name: translate('Reload', '다시 불러오기') }),
+  ).toBeVisible();
+  await capture('crash');
 });

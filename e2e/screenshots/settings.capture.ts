@@ -27,6 +27,10 @@ captureScreen('settings', async ({ page, signIn, translate, capture }) => {
   await page.getByText(translate('Version', '버전')).scrollIntoViewIfNeeded();
   await capture('settings-account');
 
+  await pressButton(/^Sign out/, /^로그아웃/);
+  await capture('settings-sign-out');
+  await pressButton(/^Cancel/, /^취소/);
+
   await pressButton(/^Delete account/, /^계정 삭제/);
   await page.getByRole('textbox').fill('DELETE');
   await capture('settings-delete-account');

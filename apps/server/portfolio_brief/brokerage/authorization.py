@@ -74,7 +74,7 @@ def start_reconnection(user_id: UUID, connection_id: UUID) -> Portal:
 def complete_authorization(
     user_id: UUID, connection_id: UUID, *, code: str, state: str
 ) -> BrokerageConnection:
-    """Redeem `code` and read the positions. On any failure the new tokens are revoked."""
+    """Redeem `code` and read the positions. A failure revokes a newly issued grant."""
     code_verifier = _consume_portal_session(user_id, connection_id, state)
     try:
         tokens = get_brokerage_gateway().exchange_code(code=code, code_verifier=code_verifier)
@@ -117,8 +117,15 @@ def _import_with_tokens(user_id: UUID, connection_id: UUID, tokens: Tokens) -> B
         snapshot = resolve_snapshot(get_brokerage_gateway().fetch_snapshot(tokens.access_token))
         return _save_authorization(user_id, connection_id, tokens, snapshot, fetched_at)
     except Exception:
-        schedule_revocation(encrypt_tokens(tokens))
+        if not _is_grant_in_use(user_id, tokens):
+            schedule_revocation(encrypt_tokens(tokens))
         raise
+
+
+def _is_grant_in_use(user_id: UUID, tokens: Tokens) -> bool:
+    """Return whether revoking `tokens` could end the grant of a confirmed connection."""
+    connections = get_confirmed_connections(user_id).exclude(provider_authorization_id="")
+    return connections.filter(provider_authorization_id=tokens.authorization_id).exists()
 
 
 @transaction.atomic

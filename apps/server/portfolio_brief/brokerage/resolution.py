@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from portfolio_brief.brokerage.gateway import PositionKind, ReportedPosition, Snapshot
 from portfolio_brief.core.choices import Currency, Market
+from portfolio_brief.markets.gateways.base import MarketDataError
 from portfolio_brief.markets.resolution import SymbolQuery, resolve_symbols
 from portfolio_brief.markets.services import ensure_market_data
 from portfolio_brief.portfolio.decimals import QUANTITY_DECIMAL_PLACES, round_half_up
@@ -24,13 +25,18 @@ class ResolvedSnapshot:
 def resolve_snapshot(snapshot: Snapshot) -> ResolvedSnapshot:
     """Call outside a transaction: this can query the market data service."""
     reported_positions = [item for item in snapshot.positions if not _is_empty(item)]
-    matches = resolve_symbols(
-        _build_query(item) for item in reported_positions if _get_skip_reason(item) is None
-    )
+    queries = [_build_query(item) for item in reported_positions if _get_skip_reason(item) is None]
+    try:
+        matches, unchecked_reason = resolve_symbols(queries), SkipReason.LOOKUP_LIMIT_REACHED
+    except MarketDataError:
+        # Every held instrument is in the catalog, so skipping the lookup removes no holding.
+        matches = resolve_symbols(queries, max_lookup_count=0)
+        unchecked_reason = SkipReason.LOOKUP_FAILED
     positions, skipped_rows = [], []
     for reported in reported_positions:
-        reason = _get_skip_reason(reported)
-        instruments = [] if reason else matches[_build_query(reported)]
+        query = _build_query(reported)
+        reason = _get_skip_reason(reported) or (None if query in matches else unchecked_reason)
+        instruments = [] if reason else matches[query]
         if instruments and reported.quantity:
             cost = reported.cost_per_unit
             valid_cost = cost if cost is not None and cost < AMOUNT_LIMIT else None

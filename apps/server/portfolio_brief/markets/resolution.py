@@ -35,18 +35,28 @@ def resolve_instrument(symbol: str, market: str) -> Instrument | None:
     return next(iter(resolve_symbols([query])[query]), None)
 
 
-def resolve_symbols(queries: Iterable[SymbolQuery]) -> dict[SymbolQuery, list[Instrument]]:
+def resolve_symbols(
+    queries: Iterable[SymbolQuery], *, max_lookup_count: int = MAX_GATEWAY_LOOKUPS
+) -> dict[SymbolQuery, list[Instrument]]:
     """Return each query's instruments: none when it is unknown, several when it is ambiguous.
 
-    The first `MAX_GATEWAY_LOOKUPS` queries outside the catalog go to the gateway, and what it
-    knows is added to the catalog. Raises `MarketDataError` when that lookup fails.
+    The first `max_lookup_count` queries outside the catalog go to the gateway, and what it knows
+    is added to the catalog. The result omits the queries past that limit, which may well exist.
+    Raises `MarketDataError` when the lookup fails.
     """
     keys_by_query = {query: _build_candidate_keys(query) for query in queries}
     instruments = get_instruments_by_key({key for keys in keys_by_query.values() for key in keys})
-    unknown = [keys for keys in keys_by_query.values() if instruments.keys().isdisjoint(keys)]
-    lookups = [keys for keys in unknown if keys][:MAX_GATEWAY_LOOKUPS]
+    unknown_queries = [
+        query
+        for query, keys in keys_by_query.items()
+        if keys and instruments.keys().isdisjoint(keys)
+    ]
+    for query in unknown_queries[max_lookup_count:]:
+        del keys_by_query[query]
     try:
-        instruments |= _look_up([key for keys in lookups for key in keys])
+        instruments |= _look_up(
+            [key for query in unknown_queries[:max_lookup_count] for key in keys_by_query[query]]
+        )
     except ExternalServiceError as error:
         raise MarketDataError from error
     return {

@@ -25,7 +25,8 @@ def extract_positions(account: Payload) -> list[ReportedPosition]:
 
 def _convert_security(holding: Payload, account: Payload) -> ReportedPosition:
     units = holding["units"]
-    is_short = any(
+    # `positionType` is optional, and some institutions sign only the market value.
+    is_short = holding["marketValue"] < 0 or any(
         item["positionType"] == "SHORT" for item in [holding, *(holding["taxLots"] or [])]
     )
     return ReportedPosition(

@@ -178,6 +178,17 @@ def test_account_cannot_be_connected_twice(api_client, brokerage):
     assert len(get_holdings(api_client)) == 3
 
 
+def test_refused_duplicate_does_not_revoke_a_shared_grant(api_client, brokerage):
+    connect_brokerage(api_client, brokerage)
+    portal = api_client.post("/connections").json()
+    result = allow_in_portal(brokerage, portal["portal_url"])
+    brokerage.grants[1].id = brokerage.grants[0].id
+
+    api_client.post(f"/connections/{portal['connection_id']}/authorize", result)
+
+    assert ("POST", "/oauth/revoke") not in brokerage.request_log
+
+
 def test_connections_with_different_accounts_keep_separate_holdings(api_client, brokerage):
     brokerage.accounts = [build_account(build_holding("AAPL", 1, 100), account_id="first")]
     connect_brokerage(api_client, brokerage)

@@ -1,4 +1,5 @@
 from decimal import Decimal
+from unittest.mock import Mock
 
 import pytest
 
@@ -10,7 +11,9 @@ from portfolio_brief.brokerage.tests.flows import (
     get_quantities,
     get_total_usd,
 )
+from portfolio_brief.core.http import ExternalServiceError
 from portfolio_brief.markets.tests.factories import get_instrument, set_quote
+from portfolio_brief.markets.tests.fixtures import EmptyGateway
 
 EUR = {"currencyCode": "EUR"}
 KRW = {"currencyCode": "KRW"}
@@ -180,3 +183,33 @@ def test_non_position_is_ignored(api_client, brokerage, account):
 
     assert get_holdings(api_client) == []
     assert get_skip_reasons(api_client) == []
+
+
+def test_negative_market_value_is_a_short_position(api_client, brokerage):
+    brokerage.accounts = [build_account({**build_holding("AAPL", 10, 200), "marketValue": -2000})]
+
+    connect_brokerage(api_client, brokerage)
+
+    assert get_skip_reasons(api_client) == ["short_position"]
+
+
+def test_symbol_past_the_lookup_limit_is_not_reported_as_unknown(api_client, brokerage):
+    symbols = [f"ZZ{first}{second}" for first in "ABC" for second in "ABCDEFGHIJKLMNOPQ"]
+    brokerage.accounts = [build_account(*(build_holding(symbol, 1, 10) for symbol in symbols))]
+
+    connect_brokerage(api_client, brokerage)
+
+    assert get_skip_reasons(api_client) == ["unknown_symbol"] * 50 + ["lookup_limit_reached"]
+
+
+def test_market_data_outage_skips_only_symbols_outside_the_catalog(
+    api_client, brokerage, monkeypatch
+):
+    holdings = build_holding("AAPL", 10, 200), build_holding("ZZZZ", 1, 10)
+    brokerage.accounts = [build_account(*holdings)]
+    monkeypatch.setattr(EmptyGateway, "fetch_daily_history", Mock(side_effect=ExternalServiceError))
+
+    connect_brokerage(api_client, brokerage)
+
+    assert get_quantities(api_client) == {"AAPL": 10}
+    assert get_skip_reasons(api_client) == ["lookup_failed"]

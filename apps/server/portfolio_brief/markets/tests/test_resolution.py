@@ -87,3 +87,11 @@ def test_names_match_whole_and_ignore_case_and_spaces():
         "Samsung": [],
         "": [],
     }
+
+
+def test_query_past_the_lookup_limit_is_omitted(openbb):
+    first, second, listed = (SymbolQuery(symbol, ("US",)) for symbol in ("AAA", "BBB", "AAPL"))
+
+    matches = resolve_symbols([first, second, listed], max_lookup_count=1)
+
+    assert matches == {first: [], listed: [get_instrument("AAPL")]}

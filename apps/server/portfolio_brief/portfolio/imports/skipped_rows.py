@@ -11,6 +11,8 @@ class SkipReason(models.TextChoices):
     UNSUPPORTED_CURRENCY = "unsupported_currency"
     UNSUPPORTED_MARKET = "unsupported_market"
     UNKNOWN_SYMBOL = "unknown_symbol"
+    LOOKUP_LIMIT_REACHED = "lookup_limit_reached"
+    LOOKUP_FAILED = "lookup_failed"
     AMBIGUOUS_SYMBOL = "ambiguous_symbol"
     AMBIGUOUS_NUMBER = "ambiguous_number"
     AMBIGUOUS_CURRENCY = "ambiguous_currency"

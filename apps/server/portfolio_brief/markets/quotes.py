@@ -1,12 +1,14 @@
 """The rules that derive a quote from daily bars, and that say when one is outdated."""
 
 from collections.abc import Mapping
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
+from decimal import Decimal
 
+from portfolio_brief.core.choices import Market
 from portfolio_brief.markets import calendar
 from portfolio_brief.markets.gateways.base import DailyHistory
 from portfolio_brief.markets.models import get_quote_currency
-from portfolio_brief.markets.types import FxData, InstrumentKey, QuoteData
+from portfolio_brief.markets.types import Bar, FxData, InstrumentKey, QuoteData
 
 MAX_CURRENT_QUOTE_AGE = timedelta(minutes=2)
 # Providers correct the close for some minutes after the closing auction.
@@ -43,6 +45,17 @@ def has_final_close(key: InstrumentKey, history: DailyHistory, now: datetime) ->
     return history.bars[-1].date <= calendar.get_last_closed_session(key.market, feed_time).date
 
 
+def get_previous_close(market: str, day: date, previous_bar: Bar | None) -> Decimal | None:
+    """Return None across a gap in the bars, which would show several days' change as one day's.
+
+    USD/KRW has no holiday calendar, so its gaps, such as December 25, are days without trading.
+    """
+    if previous_bar is None:
+        return None
+    is_adjacent = previous_bar.date == calendar.get_previous_session(market, day).date
+    return previous_bar.close if is_adjacent or market == Market.CASH else None
+
+
 def build_quote(
     key: InstrumentKey,
     history: DailyHistory,
@@ -59,12 +72,12 @@ def build_quote(
     else:
         last_trade_time = max(last_trade_times.get(key, session.opens_at), session.opens_at)
         as_of = min(last_trade_time, session.closes_at, now)
-    previous_date = calendar.get_previous_session(key.market, trading_date).date
+    previous_bar = history.bars[-2] if len(history.bars) > 1 else None
     return QuoteData(
         symbol=key.symbol,
         market=key.market,
         price=price,
-        previous_close=dict(history.bars).get(previous_date),
+        previous_close=get_previous_close(key.market, trading_date, previous_bar),
         currency=get_quote_currency(key.market),
         as_of=as_of,
         trading_date=trading_date,

@@ -21,6 +21,7 @@ from portfolio_brief.markets.models import (
     SnapshotVersion,
     get_quote_currency,
 )
+from portfolio_brief.markets.quotes import get_previous_close
 from portfolio_brief.markets.types import USD_KRW_PAIR, Bar, FxData, MarketSnapshot, QuoteData
 
 SNAPSHOT_CACHE_SECONDS = 300
@@ -173,10 +174,13 @@ def _select_closes(
     bar = _find_bar(bars, end)
     if bar is None:
         return None
-    if start is None and bar.date == latest.trading_date:
+    if start is not None:
+        start_bar = _find_bar(bars, start)
+        return bar, start_bar.close if start_bar else None
+    if bar.date == latest.trading_date:
         return bar, latest.previous_close
-    previous_bar = _find_bar(bars, start or bar.date - calendar.ONE_DAY)
-    return bar, previous_bar.close if previous_bar else None
+    market = latest.market if isinstance(latest, QuoteData) else Market.CASH
+    return bar, get_previous_close(market, bar.date, _find_bar(bars, bar.date - calendar.ONE_DAY))
 
 
 def _find_bar(bars: list[Bar], day: date) -> Bar | None:

@@ -158,3 +158,11 @@ def test_fx_rate_has_its_previous_close_and_date(openbb):
 
     fx = get_snapshot().fx
     assert (fx.rate, fx.previous_close, fx.trading_date) == (1414, 1400, FRIDAY)
+
+
+def test_fx_rate_is_compared_across_a_weekday_without_trading(openbb):
+    openbb.set_daily_bars("USDKRW=X", {"2026-03-04": 1400.0, "2026-03-06": 1414.0})
+
+    refresh_fx_rate(create_market_data_gateway())
+
+    assert get_snapshot().fx.previous_close == 1400

@@ -116,3 +116,9 @@ def test_bars_end_at_the_latest_price(apple):
     bars = snapshots.get_bars(apple.pk, get_march_date(6), get_march_date(10))
 
     assert [bar.close for bar in bars] == [204, 210, 215]
+
+
+def test_past_day_has_no_previous_close_across_a_missing_bar(apple):
+    snapshot = snapshots.get_daily_snapshot([apple.pk], get_march_date(4))
+
+    assert get_prices(snapshot, apple) == (195, None, 4)

@@ -22,13 +22,14 @@ def get_citable_headlines(
     period_start: date | None = None,
 ) -> dict[int, list[HeadlineData]]:
     """Return each instrument's qualifying headlines, without those that recommend a trade."""
-    headlines_by_id = get_qualifying_headlines(
-        instrument_ids, snapshot, now=now, language=language, period_start=period_start
+    return get_qualifying_headlines(
+        instrument_ids,
+        snapshot,
+        now=now,
+        language=language,
+        period_start=period_start,
+        is_excluded=is_recommendation,
     )
-    return {
-        instrument_id: [headline for headline in headlines if not is_recommendation(headline.title)]
-        for instrument_id, headlines in headlines_by_id.items()
-    }
 
 
 def describe_news(

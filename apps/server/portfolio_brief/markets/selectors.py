@@ -1,8 +1,9 @@
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Callable, Collection, Iterable
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 from fractions import Fraction
+from itertools import islice
 
 from portfolio_brief.core.choices import Market
 from portfolio_brief.markets import calendar
@@ -90,12 +91,14 @@ def get_qualifying_headlines(
     now: datetime,
     language: str,
     period_start: date | None = None,
+    is_excluded: Callable[[str], bool] = lambda _title: False,
 ) -> dict[int, list[HeadlineData]]:
     """Return the headlines that may be cited beside each instrument's move in `snapshot`.
 
     A headline qualifies when it was published from 48 hours before the previous close through
     `now`. For a period snapshot, the previous close is the one at `period_start`. The newest
     comes first. Other languages are used only for an instrument with no headline in `language`.
+    A title that `is_excluded` does not count toward the limit.
     """
     earliest_times = {}
     for instrument_id in instrument_ids:
@@ -113,12 +116,22 @@ def get_qualifying_headlines(
         if row.published_at >= earliest_times[row.instrument_id]:
             headline = HeadlineData(row.title, row.source, row.published_at, row.url, row.language)
             headlines[row.instrument_id].append(headline)
-    return {pk: _select_headlines(candidates, language) for pk, candidates in headlines.items()}
+    return {
+        pk: _select_headlines(candidates, language, is_excluded)
+        for pk, candidates in headlines.items()
+    }
 
 
-def _select_headlines(candidates: list[HeadlineData], language: str) -> list[HeadlineData]:
-    in_language = [headline for headline in candidates if headline.language == language]
+def _select_headlines(
+    candidates: list[HeadlineData], language: str, is_excluded: Callable[[str], bool]
+) -> list[HeadlineData]:
+    def select_first(headlines: Iterable[HeadlineData]) -> list[HeadlineData]:
+        allowed = (headline for headline in headlines if not is_excluded(headline.title))
+        return list(islice(allowed, MAX_HEADLINES_PER_INSTRUMENT))
+
     headlines_by_title: dict[str, HeadlineData] = {}
-    for headline in in_language or candidates:
+    for headline in candidates:
         headlines_by_title.setdefault(headline.title, headline)
-    return list(headlines_by_title.values())[:MAX_HEADLINES_PER_INSTRUMENT]
+    distinct = headlines_by_title.values()
+    in_language = select_first(headline for headline in distinct if headline.language == language)
+    return in_language or select_first(distinct)

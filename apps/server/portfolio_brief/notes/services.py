@@ -19,7 +19,7 @@ from portfolio_brief.markets.news.services import refresh_headlines
 from portfolio_brief.markets.snapshots import get_bars, get_snapshot
 from portfolio_brief.markets.types import HeadlineData, MarketSnapshot, QuoteData
 from portfolio_brief.notes.models import Note
-from portfolio_brief.notes.slots import CLOSE_SLOT, get_slot
+from portfolio_brief.notes.slots import PROVISIONAL_CLOSE_SLOT, get_slot
 from portfolio_brief.notes.writer import NoteData, write_note
 
 PROMPT_PATH = Path(__file__).parent / "prompts" / "note.md"
@@ -79,7 +79,7 @@ def _store_note(
         index_quote=get_index_quotes(snapshot).get(instrument.market),
         week_ago_bar=earlier_bars[-1] if earlier_bars else None,
         headlines=_get_headlines(instrument, language, snapshot),
-        is_in_progress=get_slot(quote) != CLOSE_SLOT,
+        is_in_progress=get_slot(quote, timezone.now()) < PROVISIONAL_CLOSE_SLOT,
     )
     context = GenerationContext(
         language=language,
@@ -106,7 +106,7 @@ def _build_lookup(instrument: Instrument, language: str, quote: QuoteData) -> di
         "instrument": instrument,
         "language": language,
         "trading_date": quote.trading_date,
-        "slot": get_slot(quote),
+        "slot": get_slot(quote, timezone.now()),
     }
 
 
@@ -116,6 +116,4 @@ def _get_headlines(
     headlines_by_id = get_citable_headlines(
         [instrument.pk], snapshot, now=timezone.now(), language=language
     )
-    headlines = headlines_by_id.get(instrument.pk, [])
-    in_language = [headline for headline in headlines if headline.language == language]
-    return (in_language or headlines)[:MAX_HEADLINE_COUNT]
+    return headlines_by_id.get(instrument.pk, [])[:MAX_HEADLINE_COUNT]

@@ -30,7 +30,7 @@ UNRELATED_PHRASE_PATTERN = re.compile(r"price target|target price", re.IGNORECAS
 def is_headline_about(title: str, instrument: Instrument, other_names: Iterable[str]) -> bool:
     """`other_names` contain one of the instrument's names, as "Bitcoin Cash" contains "Bitcoin"."""
     for other_name in other_names:
-        title = title.replace(other_name, " ")
+        title = re.sub(re.escape(other_name), " ", title, flags=re.IGNORECASE)
     title = UNRELATED_PHRASE_PATTERN.sub(" ", title)
 
     is_coin = instrument.market == Market.CRYPTO
@@ -40,7 +40,8 @@ def is_headline_about(title: str, instrument: Instrument, other_names: Iterable[
     has_other_terms = has_stock_terms if is_coin else has_crypto_terms
 
     for name in instrument.get_all_names():
-        if _contains_word(title, name) and (has_own_terms or name not in AMBIGUOUS_NAMES):
+        pattern = _build_name_pattern(name, is_coin=is_coin)
+        if _contains_word(title, pattern) and (has_own_terms or name not in AMBIGUOUS_NAMES):
             return True
     # A stock and a coin can share a symbol, so the other words must show which one is meant.
     if has_other_terms:
@@ -49,14 +50,22 @@ def is_headline_about(title: str, instrument: Instrument, other_names: Iterable[
     is_distinctive = len(symbol) >= MIN_BARE_SYMBOL_LENGTH and symbol not in AMBIGUOUS_SYMBOLS
     return has_own_terms and (
         _contains_ticker_notation(title, symbol)
-        or (is_distinctive and _contains_word(title, symbol))
+        or (is_distinctive and _contains_word(title, re.escape(symbol)))
     )
 
 
-def _contains_word(title: str, word: str) -> bool:
-    """Match `word` as spelled or in upper case, with an optional Korean particle."""
-    spellings = "|".join(map(re.escape, {word, word.upper()}))
-    pattern = rf"(?<![\w&])({spellings})({KOREAN_PARTICLES})?(?![\w&])"
+def _build_name_pattern(name: str, *, is_coin: bool) -> str:
+    """Outlets write "SK hynix" and "bitcoin", but "apple" and "Ups" do not name a company."""
+    if name.isupper():
+        return re.escape(name)
+    if is_coin and name not in AMBIGUOUS_NAMES:
+        return f"(?i:{re.escape(name)})"
+    return f"{re.escape(name[0])}(?i:{re.escape(name[1:])})"
+
+
+def _contains_word(title: str, word_pattern: str) -> bool:
+    """Match `word_pattern` as a whole word, with an optional Korean particle."""
+    pattern = rf"(?<![\w&]){word_pattern}({KOREAN_PARTICLES})?(?![\w&])"
     return re.search(pattern, title) is not None
 
 

@@ -176,3 +176,20 @@ def test_notes_are_pruned_after_14_days(api_client, holding, time_machine, day, 
     prune_notes()
 
     assert Note.objects.count() == expected_count
+
+
+def test_note_follows_a_correction_of_the_close(api_client, holding, nvidia, time_machine):
+    time_machine.move_to("2027-01-08T21:01Z", tick=False)
+    get_note(api_client, holding)
+    set_quote(nvidia, "105", "100")
+    time_machine.move_to(SATURDAY, tick=False)
+
+    assert get_note(api_client, holding).json()["figures"][0]["value"] == "5"
+
+
+def test_newer_recommendations_do_not_displace_the_news(api_client, holding, nvidia):
+    add_headline(nvidia, "Nvidia wins an order", FRIDAY_NOON)
+    for reason_count in range(2, 7):
+        add_headline(nvidia, f"{reason_count} reasons to buy Nvidia now", SATURDAY)
+
+    assert get_titles(get_note(api_client, holding)) == ["Nvidia wins an order"]

@@ -50,7 +50,8 @@ _IMPERATIVE_PATTERN = re.compile(
     rf"|{TRADE_VERB}(?: {OBJECT_START}(?![\w-])|\s*(?:[.!,]|$))"
     rf"|(?:invest|buy|stay|add|move|switch|shift|rotate|hold|sell) (?:in|to|from|for|and|through)\b"
     rf"|(?:buy|sell|avoid|accumulate|trim|dump|favor|own|diversify|reduce|allocate) "
-    rf"(?!orders?|ratings?|signals?|side|volume|pressure|programs?|prices?|or |and )\w)",
+    rf"(?!orders?|ratings?|signals?|side|volume|pressure|programs?|prices?|trucks?|levels?"
+    r"|or |and )\w)",
     re.IGNORECASE,
 )
 # Any other word that opens a sentence before a determiner is a verb in the imperative.
@@ -62,6 +63,7 @@ _OPEN_IMPERATIVE_PATTERN = compile_any(
     r"(?!biggest|largest|main|top|lone|only|latest)",
     r"^\W*(?:(?:and|but|so|just|please) )?(?:don't|do not|never|try not to) "
     r"(?!forget|see|hesitate|confuse|read|be surprised|worry|mind|before|has|have|in )",
+    r"^\W*(?:try|aim|be sure|make sure) to (?!see|read|ask|remember|note|sign|reconnect|connect)",
 )
 # "Lower US yields helped": a past-tense verb shows that the first word was not a verb.
 _NOUN_PHRASE_PATTERN = re.compile(
@@ -87,7 +89,7 @@ _RECOMMENDATION_PATTERN = compile_any(
     rf"\b{READER}(?:'ll|'d)? {_ADVERBS}(?:(?:may|might|will|would|could|don't|do not) {_ADVERBS})?"
     rf"(?:should|shouldn't|ought to|must|needs? to|have to|wants? to|wish to|do well to"
     rf"|(?:are|be) (?:well )?(?:advised|encouraged|urged) to) {_ADVERBS}"
-    rf"(?:{_ACTION}|consider|think about|look at)",
+    rf"(?:{_ACTION}|wait|consider|think about|look at)",
     rf"\byou (?:could|might|can (?:safely|afford to|comfortably)) {_ADVERBS}"
     rf"(?:consider|think about|benefit from|use (?:some|more)|(?!drop|close|open|end){_ACTION})",
     r"\b(?:should|ought to|must|needs? to|deserves to) (?:\w+ly )?be (?:sold|bought|trimmed|held"
@@ -105,7 +107,9 @@ _RECOMMENDATION_PATTERN = compile_any(
     rf"(?:^\W*|[,;:—] ?|\b(?:so|and|but|please|maybe|perhaps|to|you) ){_ADVERBS}"
     rf"(?:consider|think about|look into|look at|try) {_ADVERBS}"
     rf"(?:{TRADE_GERUND}|(?:[\w-]+ ){{0,3}}{TRADE_NOUN})\b",
-    rf"\bwhy (?:not|don't you) {_ADVERBS}(?:{_ACTION}|consider)",
+    rf"\bwhy (?:not|don't you) {_ADVERBS}(?:{_ACTION}|consider)|^\W*why {_ACTION}.*\?",
+    r"^\W*(?:for|to) (?:[\w-]+ ){0,4}[\w-]+, "
+    rf"(?!{NOT_A_COMMAND}\b)[a-z]+ (?:your|some of your)\b",
     rf"\b(?:how|what) about {TRADE_GERUND}\b|\bhave you (?:considered|thought (?:about|of))\b",
     # A trade that is judged to be good.
     rf"\b(?:it's|it is|it may be|it might be|it could be|now's|now is|this is|isn't it|is it)"
@@ -127,6 +131,21 @@ _RECOMMENDATION_PATTERN = compile_any(
     r" (?:benefit from|use|do with|be better)|needs?|calls? for|is (?:due|ripe) for)\b",
     r"\b(?:deserves?|merits?|belongs?) (?:an? (?:\w+ )?(?:place|spot|share|slice|weight\w*) )?"
     r"(?:in|of) (?:your|every|any)\b|\byou (?:can't|won't) (?:go wrong|regret)",
+    r"\b(?:smart|wise|savvy|prudent|sensible|patient|disciplined) (?:[\w-]+ )?"
+    rf"(?:investor|holder|trader)s? (?:would|will|might|could) {_ADVERBS}{_ACTION}",
+    r"\byou(?:'re| are) (?:\w+ly )?(?:(?:over)?due (?:for|to)|missing out|leaving money)\b",
+    r"(?:^\W*|\bso )(?:hurry|(?:act|move) (?:soon|now|fast|quickly|while))\b",
+    r"^\W*you\b.*\b(?:and|but|so) (?:should|ought to)\b",
+    rf"\b(?:may|might|will|would) (?:want|wish|do well) to {_ACTION}",
+    r"\byour (?:\w+ )?(?:chance|window|cue|opportunity|moment|signal) to\b",
+    rf"\b(?:your|the) {APPROVAL} (?:bet|move|play|option|choice)(?: \w+)? (?:is|would be)\b",
+    r"\b(?:best|better) (?:left|avoided|sold|trimmed|held|kept|bought)\b",
+    rf"\b(?:ripe|ready|due|a candidate) for (?:{TRADE_GERUND}|an? (?:trim|cut|sale|exit))\W*$",
+    r"\bworth an? (?:\w+ )?(?:bet|punt|shot|gamble|position|allocation|stake)\b",
+    # Any action that is judged to be good.
+    r"(?:^\W*|, )\w+ing\b[^,;]* (?:looks|seems|sounds|(?:would|could|might|may) be) "
+    rf"{_ADVERBS}(?:like )?(?:an? )?(?:{APPROVAL}|no bad thing)\b",
+    r"\bis (?:one|an? (?:\w+ )?(?:stock|name|fund|coin)) to (?!watch|follow|report|see|note)",
     # Ratings.
     r"(?:\b(?:is|are|remains?|stays?|looks? like|(?:I|we) rate \w+)|'s) (?:still |now |not )?an? "
     r"(?:\w+ )?(?:buy|sell|hold|bargain|steal|keeper|no-brainer)\b"
@@ -145,7 +164,6 @@ _JUDGMENT_PATTERN = compile_any(
     rf"\b(?:{READER}|your|portfolio)\b.*\b(?:should|ought to)\b|\bshould(?:n't)? you\b",
     r"^\W*(?:anyone|everyone|\w* ?(?:investors|holders))\b.*\b(?:needs? to|must|had better)\b",
     r"^\W*(?:consider|weigh)\b(?! that| the| this| how)|\btime (?:that )?you\b",
-    r"\b(?:best|better) (?:avoided|sold|trimmed|held|kept|left)\b",
     r"\b(?:wise|wiser|unwise|prudent|imprudent|sensible|savvy|advisable|foolish|regret|ideally)\b",
     r"(?:\b(?:is|are|be|looks?|seems?)|'s) (?:\S+ ){0,4}(?:smart|ideal|obvious|attractive|sound"
     r"|compelling|reasonable|safer|logical|worthwhile|opportune|great|perfect|tempting)\b",
@@ -173,6 +191,12 @@ _APPROVED_ACTION_PATTERN = compile_any(
     rf"|unwise|too (?:early|late|soon))(?: (?:idea|move|time|moment|point|place|level|price|day"
     rf"|chance|opportunity|window|reason))?(?: for you)?(?: not)? (?:to|that you|if you) "
     rf"{_ADVERBS}(?:{_ACTION}|consider)",
+)
+# A benefit in the conditional mood proposes its cause. Arithmetic has a figure, and passes.
+_PROMISED_BENEFIT_PATTERN = compile_any(
+    r"^(?=.*\byour?\b)(?!.*(?:[$₩]|\d%|Qx)).*\b(?:would|could|might) (?:\w+ ){0,4}"
+    r"(?:better|harder|safer|nicely|well|wonders|good|suit|ballast|stability|protect\w*|cushion"
+    r"|round out|smooth\w*|stead\w+|peace of mind)\b",
 )
 _TRADE_WORD_PATTERN = compile_any(rf"\b{UNAMBIGUOUS_TRADE_WORD}\b")
 _REPORTED_SPEECH_PATTERN = compile_any(
@@ -202,6 +226,7 @@ def _judges_trade(sentence: str) -> bool:
         return False
     return bool(
         _APPROVED_ACTION_PATTERN.search(sentence)
+        or _PROMISED_BENEFIT_PATTERN.search(sentence)
         or (_JUDGMENT_PATTERN.search(sentence) and _TRADE_WORD_PATTERN.search(sentence))
     )
 

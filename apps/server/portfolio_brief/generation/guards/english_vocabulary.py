@@ -60,6 +60,7 @@ UNAMBIGUOUS_TRADE_WORD = join_alternatives(r"""
     hedg\w+, own(?:ing)?, hold(?:ing)? (?:on|off|it|your), (?:keep|continue) holding, exits?,
     reduc(?:e|ing), (?:tak|book|lock)\w+ (?:\w+ ){0,2}(?:profits?|gains), invest(?:ing)?,
     (?:the|this|that|your|a) (?:\w+ )?(?:position|stake), exposure, allocation, entry,
+    an? (?:\w+ )?(?:sale|purchase),
     (?:mov|shift|putt?|park)(?:e|ing)? (?:\S+ ){1,4}(?:into|in|to), dump\w*, unload\w*,
     doubl(?:e|ing) (?:down|your), cash(?:ing)? out,
     avoid\w*, liquidat\w+, offload\w*, reallocat\w+, averag\w+ down, get (?:in|out)

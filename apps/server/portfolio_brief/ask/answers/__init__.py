@@ -1,6 +1,7 @@
 """The template answer of each intent."""
 
 from collections.abc import Callable
+from functools import partial
 
 from portfolio_brief.ask.answers import (
     changes,
@@ -29,8 +30,8 @@ _REPLY_WRITERS: dict[Intent, Writer] = {
 }
 # These cover only the group that the question names, such as "my Korean stocks".
 _GROUP_WRITERS: dict[Intent, Writer] = {
-    Intent.TOTAL_VALUE: holdings.answer_total_value,
-    Intent.HOLDING_POSITION: holdings.answer_holding_position,
+    Intent.TOTAL_VALUE: partial(changes.answer_on_named_day, holdings.answer_total_value),
+    Intent.HOLDING_POSITION: partial(changes.answer_on_named_day, holdings.answer_holding_position),
     Intent.DAY_CHANGE: changes.answer_day_change,
     Intent.PERIOD_RETURN: changes.answer_period_return,
     Intent.TOP_MOVERS: movers.answer_top_movers,

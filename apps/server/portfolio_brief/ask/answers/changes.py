@@ -1,5 +1,6 @@
 """Answers about how the holdings moved in a session or over a period."""
 
+from collections.abc import Callable
 from dataclasses import replace
 from decimal import Decimal
 
@@ -11,36 +12,50 @@ from portfolio_brief.ask.answers.phrases import (
     format_dates,
     format_subject,
 )
-from portfolio_brief.ask.parsing.periods import (
-    ONE_DAY,
-    Period,
-    get_trailing_period,
-    is_about_yesterday,
-    parse_period,
-)
+from portfolio_brief.ask.parsing.days import parse_day
+from portfolio_brief.ask.parsing.periods import Period, get_trailing_period, parse_period
+from portfolio_brief.core.choices import Market
 from portfolio_brief.generation.korean import attach_particle
 from portfolio_brief.generation.markup import join_sentences
 from portfolio_brief.generation.moves import describe_move, observe_quote
+from portfolio_brief.generation.wording import format_date
+from portfolio_brief.markets.calendar import ONE_DAY
 from portfolio_brief.markets.snapshots import get_daily_snapshot, get_period_snapshot
 from portfolio_brief.portfolio.valuation import InstrumentValuation
 
 
 def answer_day_change(context: AnswerContext) -> str:
-    return _describe_change(_select_day(context))
+    context = select_named_dates(context)
+    if context.start_date:
+        return _describe_period_change(context)
+    if parse_day(context.text, context.today) and _lacks_prices(context):
+        return _describe_missing_period(context)
+    return _describe_change(context)
 
 
 def answer_period_return(context: AnswerContext) -> str:
+    if parse_period(context.text, context.today) or parse_day(context.text, context.today):
+        return answer_day_change(context)
     default_period = get_trailing_period(context.today, 1, "month")
-    context = _select_period(context, parse_period(context.text, context.today) or default_period)
-    entries = context.named_entries or context.entries
-    has_history = any(entry.day_change_pct is not None for entry in entries)
-    if not has_history and any(entry.quote for entry in entries):
-        return describe_missing_history(context)
+    return _describe_period_change(_select_period(context, default_period))
+
+
+def answer_on_named_day(
+    write_answer: Callable[[AnswerContext], str], context: AnswerContext
+) -> str:
+    """Run `write_answer`, which states values, with the closes of the day in the question."""
+    day = parse_day(context.text, context.today)
+    if day is None or day >= context.today:
+        return write_answer(context)
+    context = _select_day(context)
+    if _lacks_prices(context):
+        return _describe_missing_period(context)
+    when = format_date(day, context.generation.language)
     method = context.translate(
-        en="This values your current holdings at past closes.",
-        ko="현재 보유 수량을 과거 종가로 계산한 결과예요.",
+        en=f"This values your current holdings as of {when}.",
+        ko=f"현재 보유 수량을 {when} 기준 종가로 계산했어요.",
     )
-    return join_sentences(_describe_change(context), method if has_history else None)
+    return join_sentences(method, write_answer(context))
 
 
 def select_named_dates(context: AnswerContext) -> AnswerContext:
@@ -62,10 +77,7 @@ def describe_price_move(context: AnswerContext, entry: InstrumentValuation) -> s
 
 def describe_missing_history(context: AnswerContext) -> str:
     if context.start_date:
-        return context.translate(
-            en="I have no prices for that period. Price history goes back about a year.",
-            ko="그 기간의 시세가 없어요. 과거 시세는 약 1년 치까지 볼 수 있어요.",
-        )
+        return _describe_missing_period(context)
     return context.translate(
         en="I have no earlier close to compare your holdings with.",
         ko="비교할 이전 종가가 없어서 등락을 계산할 수 없어요.",
@@ -84,10 +96,10 @@ def add_price_effect(context: AnswerContext, entry: InstrumentValuation) -> str 
 
 
 def _select_day(context: AnswerContext) -> AnswerContext:
-    if not is_about_yesterday(context.text):
+    day = parse_day(context.text, context.today)
+    if day is None:
         return context
-    snapshot = get_daily_snapshot(context.instrument_ids, context.today - ONE_DAY)
-    return replace(context, snapshot=snapshot)
+    return replace(context, snapshot=get_daily_snapshot(context.instrument_ids, day))
 
 
 def _select_period(context: AnswerContext, period: Period) -> AnswerContext:
@@ -95,6 +107,32 @@ def _select_period(context: AnswerContext, period: Period) -> AnswerContext:
     end = period.end + ONE_DAY if period.end == context.today else period.end
     snapshot = get_period_snapshot(context.instrument_ids, period.start, end)
     return replace(context, snapshot=snapshot, start_date=period.start)
+
+
+def _lacks_prices(context: AnswerContext) -> bool:
+    """Return whether the question is about priced instruments, and none of them has a quote."""
+    entries = context.named_entries or context.entries
+    quotes = [entry.quote for entry in entries if entry.instrument.market != Market.CASH]
+    return bool(quotes) and not any(quotes)
+
+
+def _describe_missing_period(context: AnswerContext) -> str:
+    return context.translate(
+        en="I have no prices for that period. Price history goes back about a year.",
+        ko="그 기간의 시세가 없어요. 과거 시세는 약 1년 치까지 볼 수 있어요.",
+    )
+
+
+def _describe_period_change(context: AnswerContext) -> str:
+    entries = context.named_entries or context.entries
+    has_history = any(entry.day_change_pct is not None for entry in entries)
+    if _lacks_prices(context) or (not has_history and any(entry.quote for entry in entries)):
+        return _describe_missing_period(context)
+    method = context.translate(
+        en="This values your current holdings at past closes.",
+        ko="현재 보유 수량을 과거 종가로 계산한 결과예요.",
+    )
+    return join_sentences(_describe_change(context), method if has_history else None)
 
 
 def _describe_change(context: AnswerContext) -> str:

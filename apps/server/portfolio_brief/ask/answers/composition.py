@@ -22,6 +22,9 @@ from portfolio_brief.portfolio.valuation import measure_concentration
 
 _ASKS_FOR_SECTORS = re.compile(r"sector|industr|\btech|semi|chip|섹터|업종|산업|기술주|반도체")
 _ASKS_FOR_CURRENCIES = re.compile(r"currenc|(?<!in )\b(?:dollars?|usd|won|krw)\b|통화|달러|원화")
+_ASKS_FOR_OTHER_ASSETS = re.compile(
+    r"\b(?:bonds?|fixed income|gold|commodit\w+)\b|채권|원자재|\b금[은이도]?\b"
+)
 
 
 def answer_allocation(context: AnswerContext) -> str:
@@ -65,7 +68,14 @@ def answer_concentration(context: AnswerContext) -> str:
 
 
 def answer_coverage_gaps(context: AnswerContext) -> str:
-    return describe_gaps(context.generation, analyze_composition(context.entries))
+    gaps = describe_gaps(context.generation, analyze_composition(context.entries))
+    if not _ASKS_FOR_OTHER_ASSETS.search(context.text):
+        return gaps
+    limitation = context.translate(
+        en="Bonds and commodities aren’t tracked here, and a fund of them counts as a stock.",
+        ko="채권과 원자재는 따로 집계하지 않고, 이를 담은 ETF는 주식으로 분류해요.",
+    )
+    return join_sentences(limitation, gaps)
 
 
 def _describe_group_value(context: AnswerContext, group: Group) -> str | None:

@@ -7,7 +7,8 @@ from decimal import Decimal
 from functools import cached_property
 
 from portfolio_brief.ask.classifier import Classification
-from portfolio_brief.ask.parsing.scopes import Group, find_group
+from portfolio_brief.ask.classifier.cues import Cue, extract_cue, remove_cue
+from portfolio_brief.ask.parsing.scopes import Group, build_remainder_group, find_group, find_groups
 from portfolio_brief.generation.context import GenerationContext, Observation
 from portfolio_brief.generation.moves import observe_quote
 from portfolio_brief.generation.observations import observe_portfolio
@@ -92,6 +93,18 @@ class AnswerContext:
         return self.select_instruments(instruments.__contains__) if instruments else self
 
     def select_named_group(self) -> "AnswerContext":
-        """Keep the group that the question names, unless it also names instruments."""
-        group = None if self.classification.instruments else find_group(self.text)
+        """Keep the question's group, less what it excludes, unless it is about instruments."""
+        if self.classification.instruments:
+            return self
+        group = find_group(remove_cue(self.text, Cue.EXCLUSION))
+        excluded_instruments = self.classification.excluded_instruments
+        excluded_groups = find_groups(extract_cue(self.text, Cue.EXCLUSION))
+
+        def is_excluded(instrument: Instrument) -> bool:
+            return instrument in excluded_instruments or any(
+                excluded_group.contains(instrument) for excluded_group in excluded_groups
+            )
+
+        if excluded_instruments or excluded_groups:
+            group = build_remainder_group(group, is_excluded)
         return replace(self.select_instruments(group.contains), group=group) if group else self

@@ -36,7 +36,7 @@ def answer_cost_gain(context: AnswerContext) -> str:
     ]
     if not gains:
         return describe_missing_prices(context)
-    gains.sort(key=lambda pair: -abs(pair[1]))
+    gains.sort(key=lambda pair: -abs(pair[0].cost_gain_pct or Decimal(0)))
     without_cost = [
         entry
         for entry in context.entries

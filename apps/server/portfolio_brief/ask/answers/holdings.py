@@ -50,7 +50,7 @@ def answer_holding_position(context: AnswerContext) -> str:
 
 def describe_position(context: AnswerContext, entry: InstrumentValuation) -> str:
     """State the quantity, the value and the weight."""
-    units = format_units(context, entry.instrument, entry.quantity)
+    units = format_units(context, entry, entry.quantity)
     value = add_value(context, entry)
     if value is None:
         return context.translate(

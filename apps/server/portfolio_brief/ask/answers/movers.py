@@ -1,6 +1,7 @@
 """Answers about which holdings moved, and the news about them."""
 
 import re
+from datetime import datetime, time
 from decimal import Decimal
 
 from portfolio_brief.ask.answers.changes import (
@@ -10,14 +11,18 @@ from portfolio_brief.ask.answers.changes import (
 )
 from portfolio_brief.ask.answers.context import MAX_NAMED_HOLDING_COUNT, AnswerContext
 from portfolio_brief.ask.answers.phrases import describe_named_entries
+from portfolio_brief.ask.parsing.days import parse_day
+from portfolio_brief.ask.parsing.periods import parse_period
+from portfolio_brief.core.choices import Market
 from portfolio_brief.generation.markup import join_paragraphs, join_sentences
 from portfolio_brief.generation.news import describe_news, get_citable_headlines
+from portfolio_brief.markets.calendar import get_time_zone
 from portfolio_brief.portfolio.valuation import InstrumentValuation
 
 MOVER_COUNT = 3
 
 _ASKS_FOR_RISES = re.compile(
-    r"\b(?:winners?|gain\w*|best|up|rose|green|jump\w*|leaders?|help\w*)\b|오른|올랐|올라|상승|급등|효자"
+    r"\b(?:winners?|gain\w*|best|up|rose|green|jump\w*|lead\w+|carr\w+|help\w*)\b|오른|올랐|올라|상승|급등|효자"
 )
 _ASKS_FOR_FALLS = re.compile(
     r"\b(?:los\w+|worst|down|fell|drop\w*|red|drag\w*|hurt\w*|tank\w*|laggards?|declin\w+)\b"
@@ -49,7 +54,7 @@ def answer_holding_news(context: AnswerContext) -> str:
     headlines_by_id = get_citable_headlines(
         [entry.instrument.id for entry in entries],
         context.snapshot,
-        now=context.generation.now,
+        now=_get_news_cutoff(context),
         language=context.generation.language,
         period_start=context.start_date,
     )
@@ -74,6 +79,16 @@ def answer_holding_news(context: AnswerContext) -> str:
             ko="가격이 움직인 종목이 없어서 살펴볼 소식이 없어요.",
         )
     )
+
+
+def _get_news_cutoff(context: AnswerContext) -> datetime:
+    """A move on a past day is not shown with later news. The day ends last in New York."""
+    period = parse_period(context.text, context.today)
+    last_day = period.end if period else parse_day(context.text, context.today)
+    now = context.generation.now
+    if last_day is None or last_day >= context.today:
+        return now
+    return min(now, datetime.combine(last_day, time.max, get_time_zone(Market.US)))
 
 
 def _get_change(entry: InstrumentValuation) -> Decimal:

@@ -6,11 +6,9 @@ from decimal import Decimal
 from portfolio_brief.ask.answers.context import MAX_NAMED_HOLDING_COUNT, AnswerContext
 from portfolio_brief.core.choices import Market
 from portfolio_brief.generation.context import Observation
-from portfolio_brief.generation.figures import format_quantity
 from portfolio_brief.generation.korean import attach_particle
 from portfolio_brief.generation.markup import join_paragraphs, join_sentences
 from portfolio_brief.generation.wording import format_date, join_list
-from portfolio_brief.markets.models import Instrument
 from portfolio_brief.portfolio.valuation import InstrumentValuation
 
 
@@ -44,16 +42,16 @@ def format_observation(context: AnswerContext, observation: Observation) -> str:
     return context.translate(en=f"from {start} to {end}", ko=f"{start}부터 {end}까지")
 
 
-def format_units(context: AnswerContext, instrument: Instrument, quantity: Decimal) -> str:
+def format_units(context: AnswerContext, entry: InstrumentValuation, quantity: Decimal) -> str:
     """Return "85 Nvidia shares" or "0.085 BTC"; in Korean "엔비디아 85주" or "비트코인 0.085개"."""
-    name = context.generation.add_name(instrument)
-    digits = format_quantity(quantity)
+    generation, instrument = context.generation, entry.instrument
+    name = generation.add_name(instrument)
+    count = generation.add_quantity(quantity, instrument, context.observe_entry(entry))
     if instrument.market == Market.CRYPTO:
-        units = context.translate(en=f"{digits} {instrument.symbol}", ko=f"{name} {digits}개")
-    else:
-        noun = "share" if quantity == 1 else "shares"
-        units = context.translate(en=f"{digits} {name} {noun}", ko=f"{name} {digits}주")
-    return context.generation.add_literal(units)
+        symbol = generation.add_literal(instrument.symbol)
+        return context.translate(en=f"{count} {symbol}", ko=f"{name} {count}개")
+    noun = "share" if quantity == 1 else "shares"
+    return context.translate(en=f"{count} {name} {noun}", ko=f"{name} {count}주")
 
 
 def format_names(context: AnswerContext, entries: Sequence[InstrumentValuation]) -> str:

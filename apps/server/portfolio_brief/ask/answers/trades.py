@@ -37,7 +37,7 @@ def answer_trade(context: AnswerContext) -> str:
         return join_sentences(describe_position(context, entry), describe_unclear_scenario(context))
 
     generation = context.generation
-    units = format_units(context, entry.instrument, quantity)
+    units = format_units(context, entry, quantity)
     label = context.translate(en="Value at the last price", ko="마지막 가격 기준 금액")
     amount = generation.add_amount(
         value * quantity / entry.quantity, label, context.observe_entry(entry)
@@ -52,7 +52,8 @@ def answer_trade(context: AnswerContext) -> str:
         if trade.is_sale
         else _describe_new_cost(context, entry, entry.quote, quantity)
     )
-    return join_sentences(size, effect, _describe_exclusions(context))
+    weight = None if trade.is_sale else _describe_new_weight(context, entry, quantity)
+    return join_sentences(size, effect, weight, _describe_exclusions(context))
 
 
 def _calculate_quantity(
@@ -70,7 +71,9 @@ def _calculate_quantity(
     if amount.kind is AmountKind.MONEY:
         return None
     fraction = amount.value / 100 if amount.kind is AmountKind.PERCENT else amount.value
-    return entry.quantity * fraction if fraction <= 1 else None
+    if fraction > 1:
+        return None
+    return round_half_up(entry.quantity * fraction, QUANTITY_DECIMAL_PLACES)
 
 
 def _describe_realized_gain(
@@ -101,7 +104,7 @@ def _describe_new_cost(
     )
     if merged.cost_per_unit is None:
         return None
-    units = format_units(context, entry.instrument, merged.quantity)
+    units = format_units(context, entry, merged.quantity)
     label = context.translate(en="Hypothetical average cost", ko="가정한 평균 매입가")
     cost = context.generation.add_price(
         merged.cost_per_unit, label, context.observe_entry(entry), currency=merged.cost_currency
@@ -109,6 +112,23 @@ def _describe_new_cost(
     return context.translate(
         en=f"The position would then be {units} at an average cost of {cost}.",
         ko=f"그러면 {units}에 평균 매입가는 {attach_particle(cost, '이/가')} 돼요.",
+    )
+
+
+def _describe_new_weight(
+    context: AnswerContext, entry: InstrumentValuation, quantity: Decimal
+) -> str | None:
+    if entry.weight_pct is None:
+        return None
+    added_pct = entry.weight_pct * quantity / entry.quantity
+    weight = context.generation.add_percent(
+        100 * (entry.weight_pct + added_pct) / (100 + added_pct),
+        context.translate(en="Hypothetical share of your portfolio", ko="가정한 비중"),
+        context.observe_entry(entry),
+    )
+    return context.translate(
+        en=f"With new money, it would be {weight} of your portfolio.",
+        ko=f"새 자금이라면 전체 자산에서 차지하는 비중은 {weight}예요.",
     )
 
 

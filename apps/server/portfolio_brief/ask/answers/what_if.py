@@ -66,7 +66,7 @@ def _answer_holding_moves(context: AnswerContext, moves: list[Move]) -> str:
 
 
 def _describe_new_value(context: AnswerContext, entry: InstrumentValuation, value: Decimal) -> str:
-    units = format_units(context, entry.instrument, entry.quantity)
+    units = format_units(context, entry, entry.quantity)
     old_value = add_value(context, entry)
     label = context.translate(en="Hypothetical position value", ko="가정한 종목 평가금액")
     new_value = context.generation.add_amount(value, label, context.observe_entry(entry))
@@ -88,6 +88,8 @@ def _answer_group_move(context: AnswerContext, move: Move) -> str:
         for entry in subset.entries
         if entry.quote
     }
+    if subset.group and not quotes and subset.valuation.is_complete:  # Cash has no price to move.
+        return describe_unclear_scenario(context)
     subject = context.translate(en="everything but cash", ko="현금을 뺀 모든 자산")
     if subset.group:
         subject = context.translate(en=f"your {subset.group.name_en}", ko=subset.group.name_ko)

@@ -12,9 +12,11 @@ from portfolio_brief.markets.models import Instrument
 @dataclass(frozen=True)
 class Classification:
     intent: Intent
-    # The held instruments that the question names, in order, and their symbols.
+    # The symbols of the held instruments that the question names, in order.
     symbols: list[str]
+    # Those instruments: the question's subject, or what it excludes, as in "without Bitcoin".
     instruments: list[Instrument]
+    excluded_instruments: list[Instrument]
     # Recognized instruments that the question names and the user does not hold.
     other_instruments: list[KnownInstrument]
     # The question in lower case, with corrected spelling and placeholders for instrument names.
@@ -31,12 +33,16 @@ def classify_question(question: str, instruments: Iterable[Instrument]) -> Class
     cues = find_cues(text)
     if mentions.held and not remove_cue(text, Cue.FILLER).replace(HELD_PLACEHOLDER, "").strip():
         cues.add(Cue.POSITION)
-    intent = select_intent(cues, names_held=bool(mentions.held), names_other=bool(mentions.others))
+    names_held = HELD_PLACEHOLDER in remove_cue(text, Cue.EXCLUSION)
+    if mentions.held and not names_held:
+        cues.add(Cue.PORTFOLIO)
+    intent = select_intent(cues, names_held=names_held, names_other=bool(mentions.others))
     held = [] if intent is Intent.OUT_OF_SCOPE else mentions.held
     return Classification(
         intent=intent or Intent.RECOMMENDATION,
         symbols=[instrument.symbol for instrument in held],
-        instruments=held,
+        instruments=held if names_held else [],
+        excluded_instruments=[] if names_held else held,
         other_instruments=mentions.others,
         normalized_text=text,
         is_unmatched=intent is None,

@@ -35,6 +35,7 @@ class Cue(StrEnum):
     OFF_TOPIC = auto()
     UNSUPPORTED = auto()
     UNKNOWN_INSTRUMENT = auto()
+    EXCLUSION = auto()
     FILLER = auto()
 
 
@@ -65,6 +66,10 @@ def find_cues(text: str) -> set[Cue]:
     if not _PATTERNS[Cue.TRADE].search(remove_cue(text, Cue.FACTUAL_TRADE)):
         cues.discard(Cue.TRADE)
     return cues
+
+
+def extract_cue(text: str, cue: Cue) -> str:
+    return " ".join(match[0] for match in _PATTERNS[cue].finditer(text))
 
 
 def remove_cue(text: str, cue: Cue) -> str:

@@ -8,13 +8,21 @@ from enum import Enum, auto
 from portfolio_brief.core.choices import Currency
 
 _DIGITS = r"\d[\d,]*(?:\.\d+)?"
-_MULTIPLIERS = {"k": 10**3, "thousand": 10**3, "m": 10**6, "mil": 10**6, "million": 10**6}
+_DECIMAL_COMMA = re.compile(r",(?=\d{1,2}$)")
+_MULTIPLIERS = {
+    "hundred": 100, "k": 10**3, "grand": 10**3, "thousand": 10**3,
+    "m": 10**6, "mil": 10**6, "million": 10**6,
+    "b": 10**9, "bn": 10**9, "billion": 10**9, "trillion": 10**12,
+}  # fmt: skip
 _KOREAN_DIGITS = {syllable: value for value, syllable in enumerate("일이삼사오육칠팔구", start=1)}
 _KOREAN_SMALL_UNITS = {"십": 10, "백": 100, "천": 1000}
 _KOREAN_LARGE_UNITS = {"만": 10**4, "억": 10**8}
 _NUMBER_WORDS = {
-    "five": 5, "ten": 10, "fifteen": 15, "twenty": 20, "thirty": 30, "forty": 40, "fifty": 50,
+    "two": 2, "three": 3, "four": 4, "five": 5, "six": 6, "seven": 7, "eight": 8, "nine": 9,
+    "ten": 10, "fifteen": 15, "twenty": 20, "thirty": 30, "forty": 40, "fifty": 50, "sixty": 60,
+    "seventy": 70, "eighty": 80, "ninety": 90,
 }  # fmt: skip
+_NUMBER_WORD = rf"(?:{'|'.join(_NUMBER_WORDS)})\b"
 
 _AMOUNT = re.compile(
     rf"""
@@ -24,7 +32,7 @@ _AMOUNT = re.compile(
             (?:{_DIGITS}\ ?[십백천만억]+\ ?)+(?:{_DIGITS}(?=\ ?원))?
           | [일이삼사오육칠팔구십백천]*[천만억](?=\ ?(?:원|달러|불))
         )
-      | (?P<digits>{_DIGITS}|{"|".join(_NUMBER_WORDS)})
+      | (?P<digits>{_DIGITS}|{_NUMBER_WORD}(?:\ {_NUMBER_WORD})?)
         (?:\ ?(?P<multiplier>{"|".join(_MULTIPLIERS)})\b)?
     )
     \ ?(?:
@@ -86,7 +94,10 @@ def _build_amount(match: re.Match[str]) -> Amount:
 
 
 def _parse_digits(text: str) -> Decimal:
-    return Decimal(_NUMBER_WORDS.get(text) or text.replace(",", ""))
+    """Parse "1,200.5", "2,5" with a decimal comma, or "twenty five"."""
+    if text[0].isalpha():
+        return Decimal(sum(_NUMBER_WORDS[word] for word in text.split()))
+    return Decimal(_DECIMAL_COMMA.sub(".", text).replace(",", ""))
 
 
 def _parse_korean_number(text: str) -> Decimal:
@@ -101,4 +112,6 @@ def _parse_korean_number(text: str) -> Decimal:
             digits = Decimal(0)
         else:
             digits = Decimal(_KOREAN_DIGITS[token]) if token.isalpha() else _parse_digits(token)
-    return total + group + digits
+    # In speech, "1억 5천" omits the 만 of "1억 5천만".
+    omits_myriad = "억" in text and "만" not in text
+    return total + (group + digits) * (_KOREAN_LARGE_UNITS["만"] if omits_myriad else 1)

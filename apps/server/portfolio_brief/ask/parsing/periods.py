@@ -5,9 +5,8 @@ import re
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from portfolio_brief.generation.wording import MONTH_NAMES, WEEKDAY_NAMES
-
-ONE_DAY = timedelta(days=1)
+from portfolio_brief.ask.parsing.days import MONTH_BY_WORD, WEEKDAY_BY_WORD, find_dates, parse_day
+from portfolio_brief.markets.calendar import ONE_DAY
 
 _COUNT_BY_WORD = {
     "a": 1, "one": 1, "two": 2, "three": 3, "few": 3, "four": 4, "five": 5, "six": 6,
@@ -22,9 +21,6 @@ _UNIT_PATTERNS = {
 }
 _UNIT = "|".join(f"(?P<{unit}>{pattern})" for unit, pattern in _UNIT_PATTERNS.items())
 _MONTH_COUNT_BY_UNIT = {"month": 1, "quarter": 3, "year": 12}
-_MONTH_ABBREVIATIONS = [name[:3].lower() for name in MONTH_NAMES]
-_MONTH_WORDS = [*(name.lower() for name in MONTH_NAMES), *_MONTH_ABBREVIATIONS, "sept"]
-_WEEKDAYS = [name.lower() for name in WEEKDAY_NAMES]
 
 _SYNONYMS = {
     r"\bytd\b|year to date|(?:start|beginning) of the year|new year|올해|금년|연초": "this year",
@@ -46,13 +42,11 @@ _TRAILING_UNITS = re.compile(
     rf"(?:\b(?P<count>\d{{1,3}}|{'|'.join(_COUNT_BY_WORD)})|last|past|the|지난|저번) ?(?:{_UNIT})"
 )
 _NAMED_MONTH = re.compile(
-    rf"(?:since|in|during) (?P<name>{'|'.join(_MONTH_WORDS)})\b|\b(?P<number>1[0-2]|[1-9]) 월"
+    rf"(?:since|in|during) (?P<name>{'|'.join(MONTH_BY_WORD)})\b|\b(?P<number>1[0-2]|[1-9]) 월"
 )
 _SINCE = re.compile(r"since|부터|이후")
-_SINCE_WEEKDAY = re.compile(rf"since ({'|'.join(_WEEKDAYS)})")
-_YESTERDAY = re.compile(
-    r"(?<!since )(?<!vs )(?<!from )(?<!to )yesterday|어제(?! ?(?:보다|대비|랑))"
-)
+_YEAR = re.compile(r"(?<![$₩\d,.])\b20\d\d\b(?![,.%]| ?(?:dollars|won|달러|원|주))")
+_WEEKDAY = re.compile("|".join(WEEKDAY_BY_WORD))
 
 
 @dataclass(frozen=True)
@@ -68,16 +62,20 @@ def parse_period(text: str, today: date) -> Period | None:
         text = re.sub(pattern, f" {synonym} ", text)
     text = " ".join(text.split())
 
+    is_open_ended = bool(_SINCE.search(text))
+    if dates := find_dates(text, today):
+        if len(dates) > 1:
+            return Period(dates[0], dates[-1])
+        return Period(dates[0], today) if is_open_ended else None
+    if is_open_ended and _WEEKDAY.search(text) and (day := parse_day(text, today)):
+        return Period(day - ONE_DAY, today)
     if match := _CURRENT_UNIT.search(text):
         return Period(_get_previous_unit_end(today, _get_unit(match)), today)
     if match := _PREVIOUS_UNIT.search(text):
         end = _get_previous_unit_end(today, _get_unit(match))
         return Period(_get_previous_unit_end(end, _get_unit(match)), end)
-    if match := _NAMED_MONTH.search(text):
-        return _get_month_period(match, today, is_open_ended=bool(_SINCE.search(text)))
-    if match := _SINCE_WEEKDAY.search(text):
-        day_count = (today.weekday() - _WEEKDAYS.index(match[1])) % 7
-        return Period(today - timedelta(days=day_count + 1), today)
+    if period := _parse_month_or_year(text, today):
+        return Period(period.start, today if is_open_ended else min(period.end, today))
     if match := _TRAILING_UNITS.search(text):
         word = match["count"] or "1"
         count = int(word) if word.isdigit() else _COUNT_BY_WORD[word]
@@ -89,10 +87,6 @@ def get_trailing_period(today: date, count: int, unit: str) -> Period:
     if unit in _MONTH_COUNT_BY_UNIT:
         return Period(_subtract_months(today, count * _MONTH_COUNT_BY_UNIT[unit]), today)
     return Period(today - timedelta(days=count * (7 if unit == "week" else 1)), today)
-
-
-def is_about_yesterday(text: str) -> bool:
-    return bool(_YESTERDAY.search(text))
 
 
 def _get_unit(match: re.Match[str]) -> str:
@@ -107,11 +101,15 @@ def _get_previous_unit_end(day: date, unit: str) -> date:
     return day - timedelta(days=day.weekday() if unit == "week" else 0) - ONE_DAY
 
 
-def _get_month_period(match: re.Match[str], today: date, *, is_open_ended: bool) -> Period:
-    month = int(match["number"] or _MONTH_ABBREVIATIONS.index(match["name"][:3]) + 1)
-    year = today.year if month <= today.month else today.year - 1
-    last_day = date(year, month, calendar.monthrange(year, month)[1])
-    return Period(date(year, month, 1) - ONE_DAY, today if is_open_ended else min(last_day, today))
+def _parse_month_or_year(text: str, today: date) -> Period | None:
+    """A month without a year is the latest one."""
+    year = int(match[0]) if (match := _YEAR.search(text)) else None
+    if match := _NAMED_MONTH.search(text):
+        month = int(match["number"] or MONTH_BY_WORD[match["name"]])
+        year = year or (today.year if month <= today.month else today.year - 1)
+        last_day = date(year, month, calendar.monthrange(year, month)[1])
+        return Period(date(year, month, 1) - ONE_DAY, last_day)
+    return Period(date(year - 1, 12, 31), date(year, 12, 31)) if year else None
 
 
 def _subtract_months(day: date, month_count: int) -> date:

@@ -12,15 +12,6 @@ from portfolio_brief.core.choices import Currency
 EXAMPLE_CHANGE_PCT = Decimal(10)
 MAX_AMOUNT = Decimal(10) ** 13
 
-_AMOUNT_BY_PHRASE = {
-    r"\bdoubl\w+|두 ?배|따블|더블": "2x",
-    r"\btripl\w+|세 ?배": "3x",
-    r"\bquadrupl\w+|네 ?배": "4x",
-    r"\bhalv\w+|\bhalf\b|반 ?토막|절반|\b반만": "0.5x",
-    r"\bzero\b|bankrupt|worthless|상폐|상장 ?폐지|휴지|망하": "0x",
-    r"상한가": "+30%",
-    r"하한가": "-30%",
-}
 _FALL = (
     r"\b(?:down|fall|fell|drop|dip|crash|tank|plung|plummet|slid|sink|sank|slump|tumbl|declin|los[est]"
     r"|correct|weak|dump|crater|collaps|lower|decreas|shed|cut)\w*"
@@ -30,6 +21,27 @@ _RISE = (
     r"\b(?:up|ris|rose|gain|jump|rall|surg|soar|spik|pump|moon|pop|climb|strength|strong|higher"
     r"|increas|grow|rebound)\w*|오르|올라|오른|상승|폭등|급등|떡상|뛰|반등|강세|강해"
 )
+_AMOUNT_BY_PHRASE = {
+    r"\bdoubl\w+|두 ?배|따블|더블": "2x",
+    r"\btripl\w+|세 ?배": "3x",
+    r"\bquadrupl\w+|네 ?배": "4x",
+    r"\b(?:a|one) (?=million|billion)": "1",
+    r"\bhalf 1 million": "500k",
+    r"\bhalf (?:a|of a|of one) percent|\b(?:a )?half percent": "0.5%",
+    rf"(?:{_RISE}) (?:by )?half\b|절반 ?(?:{_RISE})": "+50%",
+    r"\bhalv\w+|\bhalf\b|반 ?토막|절반|\b반만": "0.5x",
+    r"\bzero\b|bankrupt|worthless|상폐|상장 ?폐지|휴지|망하": "0x",
+    r"상한가": "+30%",
+    r"하한가": "-30%",
+}
+_DENOMINATORS = {"third": 3, "quarter": 4, "fifth": 5, "tenth": 10}
+_NUMERATORS = {"a": 1, "one": 1, "two": 2, "three": 3}
+_FRACTION = re.compile(
+    rf"(?<!in )\b(?P<is_target>to )?"
+    rf"(?:(?P<numerator>{'|'.join(_NUMERATORS)}) (?P<denominator>{'|'.join(_DENOMINATORS)})s?"
+    r"|(?P<numerator_digit>[1-9])/(?P<denominator_digit>[2-9]))\b"
+)
+_DIRECTION_BETWEEN_NAMES = re.compile(rf"(?:HELD|OTHER).*(?:{_FALL}|{_RISE}).*(?:HELD|OTHER)")
 _DIRECTION = re.compile(rf"(?P<fall>{_FALL})|{_RISE}")
 _STEP_PREFIX = re.compile(rf"(?:{_FALL}|{_RISE}) (?:by |another )?$")
 _STEP_SUFFIX = re.compile(rf" ?(?:더 |만 )?(?:{_FALL}|{_RISE})(?<![a-z])")
@@ -74,10 +86,13 @@ class Trade:
 
 
 def parse_moves(text: str) -> list[Move]:
-    """Return the moves in order of appearance; none if an amount exceeds `MAX_AMOUNT`."""
+    """Return the moves in order of appearance; none if the text has no unambiguous reading."""
     text = _replace_amount_phrases(text)
     amounts = [amount for amount in find_amounts(text) if amount.kind is not AmountKind.QUANTITY]
     if any(amount.value > MAX_AMOUNT for amount in amounts):
+        return []
+    # In "Nvidia drops and Apple rises 5%", the one amount is not the size of both moves.
+    if len(amounts) <= 1 and _DIRECTION_BETWEEN_NAMES.search(text):
         return []
     if not amounts and (match := _DIRECTION.search(text)):
         change_pct = -EXAMPLE_CHANGE_PCT if match["fall"] else EXAMPLE_CHANGE_PCT
@@ -112,7 +127,16 @@ def find_moving_currency(text: str) -> Currency | None:
 def _replace_amount_phrases(text: str) -> str:
     for pattern, amount in _AMOUNT_BY_PHRASE.items():
         text = re.sub(pattern, f" {amount} ", text)
-    return " ".join(text.split())
+    return " ".join(_FRACTION.sub(_format_fraction, text).split())
+
+
+def _format_fraction(match: re.Match[str]) -> str:
+    """Return a percentage for "loses a quarter", and a multiple for "falls to a quarter"."""
+    numerator = Decimal(match["numerator_digit"] or _NUMERATORS[match["numerator"]])
+    fraction = numerator / Decimal(
+        match["denominator_digit"] or _DENOMINATORS[match["denominator"]]
+    )
+    return f"{fraction:f}x" if match["is_target"] else f"{fraction * 100:f}%"
 
 
 def _build_move(text: str, amount: Amount) -> Move:

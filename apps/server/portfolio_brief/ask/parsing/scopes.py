@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from portfolio_brief.core.choices import AssetClass, Currency, Language
 from portfolio_brief.markets.choices import InstrumentKind, Sector
@@ -16,9 +16,10 @@ _IN_DOLLARS = re.compile(
 )
 _WHOLE_PORTFOLIO = re.compile(
     r"\b(?:everything|all|market|markets|portfolio|holdings|account|it all)\b"
+    r"|% (?:crash|correction|selloff|rally)\b(?! (?:in|of|for)\b)"
     r"|전부|전체|모두|모든|\b다\b|시장|증시|계좌|포트|자산|종목"
 )
-_INCLUSION = re.compile(r"\b(?:incl\w*|counting|plus|without|except|excl\w*)\b|까지|포함|빼고|제외")
+_INCLUSION = re.compile(r"\b(?:incl\w*|counting|plus)\b|까지|포함")
 
 
 @dataclass(frozen=True)
@@ -104,6 +105,17 @@ def find_group(text: str) -> Group | None:
     """Return the one group that `text` is limited to. "Including crypto" is no such limit."""
     groups = find_groups(text)
     return groups[0] if len(groups) == 1 and not _INCLUSION.search(text) else None
+
+
+def build_remainder_group(group: Group | None, is_excluded: Callable[[Instrument], bool]) -> Group:
+    """Return `group`, or the whole portfolio for None, without the excluded instruments."""
+    group = group or Group("", "holdings", "자산", lambda _: True)
+    return replace(
+        group,
+        name_en=f"other {group.name_en}",
+        name_ko=f"나머지 {group.name_ko}",
+        contains=lambda instrument: group.contains(instrument) and not is_excluded(instrument),
+    )
 
 
 def names_whole_portfolio(text: str) -> bool:

@@ -67,6 +67,12 @@ def test_manual_and_synced_rows_are_one_position(investor):
     assert "Your 100 Nvidia shares are worth $20,000" in get_answer_text(investor, "nvda position")
 
 
+def test_share_count_is_a_quantity_figure(investor):
+    figure = generate_answer(investor, "nvda position").figures[0]
+
+    assert (figure.unit, figure.value) == ("quantity", 50)
+
+
 def test_question_without_words_is_answered_in_the_profile_language(investor):
     investor.language = "ko"
 

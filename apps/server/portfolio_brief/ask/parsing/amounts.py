@@ -19,8 +19,8 @@ _KOREAN_SMALL_UNITS = {"십": 10, "백": 100, "천": 1000}
 _KOREAN_LARGE_UNITS = {"만": 10**4, "억": 10**8}
 _NUMBER_WORDS = {
     "two": 2, "three": 3, "four": 4, "five": 5, "six": 6, "seven": 7, "eight": 8, "nine": 9,
-    "ten": 10, "fifteen": 15, "twenty": 20, "thirty": 30, "forty": 40, "fifty": 50, "sixty": 60,
-    "seventy": 70, "eighty": 80, "ninety": 90,
+    "ten": 10, "eleven": 11, "twelve": 12, "fifteen": 15, "twenty": 20, "thirty": 30, "forty": 40,
+    "fifty": 50, "sixty": 60, "seventy": 70, "eighty": 80, "ninety": 90,
 }  # fmt: skip
 _NUMBER_WORD = rf"(?:{'|'.join(_NUMBER_WORDS)})\b"
 
@@ -113,5 +113,5 @@ def _parse_korean_number(text: str) -> Decimal:
         else:
             digits = Decimal(_KOREAN_DIGITS[token]) if token.isalpha() else _parse_digits(token)
     # In speech, "1억 5천" omits the 만 of "1억 5천만".
-    omits_myriad = "억" in text and "만" not in text
+    omits_myriad = "억" in text and "만" not in text and not digits
     return total + (group + digits) * (_KOREAN_LARGE_UNITS["만"] if omits_myriad else 1)

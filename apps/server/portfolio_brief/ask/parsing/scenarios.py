@@ -25,9 +25,9 @@ _AMOUNT_BY_PHRASE = {
     r"\bdoubl\w+|두 ?배|따블|더블": "2x",
     r"\btripl\w+|세 ?배": "3x",
     r"\bquadrupl\w+|네 ?배": "4x",
-    r"\b(?:a|one) (?=million|billion)": "1",
-    r"\bhalf 1 million": "500k",
+    r"\bhalf a million": "500k",
     r"\bhalf (?:a|of a|of one) percent|\b(?:a )?half percent": "0.5%",
+    r"\b(?:a|one) (?=percent\b|hundred|thousand|million|billion)": "1",
     rf"(?:{_RISE}) (?:by )?half\b|절반 ?(?:{_RISE})": "+50%",
     r"\bhalv\w+|\bhalf\b|반 ?토막|절반|\b반만": "0.5x",
     r"\bzero\b|bankrupt|worthless|상폐|상장 ?폐지|휴지|망하": "0x",
@@ -94,6 +94,8 @@ def parse_moves(text: str) -> list[Move]:
     # In "Nvidia drops and Apple rises 5%", the one amount is not the size of both moves.
     if len(amounts) <= 1 and _DIRECTION_BETWEEN_NAMES.search(text):
         return []
+    if any(_is_fall_by_a_multiple(text, amount) for amount in amounts):
+        return []
     if not amounts and (match := _DIRECTION.search(text)):
         change_pct = -EXAMPLE_CHANGE_PCT if match["fall"] else EXAMPLE_CHANGE_PCT
         return [Move(MoveKind.PERCENT, change_pct, is_example=True)]
@@ -149,6 +151,12 @@ def _build_move(text: str, amount: Amount) -> Move:
     if is_step or amount.sign:
         return Move(MoveKind.STEP, signed_value, amount.currency)
     return Move(MoveKind.TARGET, amount.value, amount.currency)
+
+
+def _is_fall_by_a_multiple(text: str, amount: Amount) -> bool:
+    """Return True for "drops 2x", which has no agreed meaning."""
+    is_multiple = amount.kind is AmountKind.MULTIPLE and amount.value > 1
+    return is_multiple and bool(re.search(rf"(?:{_FALL}) (?:by )?$", text[: amount.start]))
 
 
 def _is_fall(text: str, amount: Amount) -> bool:

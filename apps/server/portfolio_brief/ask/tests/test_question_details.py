@@ -23,6 +23,10 @@ from portfolio_brief.markets.tests.factories import add_headline, get_instrument
         ("what if nvda drops twenty five percent", "from $10,000 to $7,500."),
         ("what if btc hits a million dollars", "from $4,000 to $50,000."),
         ("what if btc hits $1 billion", "from $4,000 to $50,000,000."),
+        ("what if btc hits half a million dollars", "from $4,000 to $25,000."),
+        ("what if nvda drops one percent", "from $10,000 to $9,900."),
+        ("what if nvda rises a hundred percent", "from $10,000 to $20,000."),
+        ("비트코인 1억 500원 되면?", "100,000,500원이 되면"),
         ("비트코인 1억 4천 되면?", "4,000달러에서 5,000달러가 돼요."),
         ("what would a 30% crash cost me", "fall by $5,400, or 27%, to $14,600."),
         ("what if i sell a fifth of my nvda", "10 Nvidia shares would come to $2,000."),
@@ -38,6 +42,7 @@ def test_scenario_has_the_stated_size(investor, question, expected_text):
         "what if nvda drops and apple rises 5%",
         "what if tesla drops 30% and nvda crashes",
         "what if my cash doubles",
+        "what if nvda drops 2x",
     ],
 )
 def test_ambiguous_scenario_gets_no_arithmetic(investor, question):

@@ -15,6 +15,7 @@ test('acceptance check 11: deleting the account leaves an empty portfolio', asyn
 
   await expect(page.getByText('Sample portfolio')).toBeVisible();
   await signInByEmailCode(page, api.email);
+  await expect(page.getByRole('heading', { name: 'Add holding' })).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Start with one holding')).toBeVisible();
 });

@@ -75,7 +75,7 @@ const ko: typeof en = {
   synced: '연동',
   hiddenAmount: '금액 숨김',
   simulatedPrices: '모의 시세',
-  offlineAction: '오프라인 상태예요. 연결되면 이용할 수 있어요.',
+  offlineAction: '오프라인이에요. 연결되면 이용할 수 있어요.',
   share: '{{amount}}주',
   shares: '{{amount}}주',
   tabs: { Home: '홈', Briefs: '브리핑', Ask: '질문', Settings: '설정' },
@@ -97,7 +97,7 @@ const ko: typeof en = {
   currencies: { USD: '미국 달러', KRW: '원화' },
   markets: { US: '미국', KOSPI: '코스피', KOSDAQ: '코스닥', CRYPTO: '가상자산', CASH: '현금' },
   connectivity: {
-    offline: '오프라인 상태예요. 저장된 값을 보여드려요.',
+    offline: '오프라인이에요. 저장된 값을 보여드려요.',
     slow: '연결이 느려요. 저장된 값을 보여드려요.',
   },
   errors: {

@@ -42,6 +42,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "portfolio_brief.core.middleware.RequestLogMiddleware",
+    "portfolio_brief.core.middleware.NoStoreMiddleware",
     "portfolio_brief.core.middleware.BodySizeLimitMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",

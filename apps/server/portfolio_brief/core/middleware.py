@@ -39,6 +39,18 @@ class RequestLogMiddleware:
         return response
 
 
+class NoStoreMiddleware:
+    """Keeps responses out of the phone's HTTP cache, which outlives sign-out and deletion."""
+
+    def __init__(self, get_response: GetResponse) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        response = self.get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+
 class BodySizeLimitMiddleware:
     """Refuses an oversized body from its Content-Length, before it is parsed."""
 

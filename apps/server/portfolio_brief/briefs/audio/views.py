@@ -6,7 +6,6 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.http import Http404, HttpRequest, HttpResponse
-from django.views.decorators.cache import cache_control
 from django.views.decorators.http import require_safe
 
 from portfolio_brief.briefs.audio.storage import AUDIO_CONTENT_TYPE, is_signature_valid
@@ -18,7 +17,6 @@ _RANGE_PATTERN = re.compile(
 
 
 @require_safe
-@cache_control(private=True)
 def serve_audio(request: HttpRequest, brief_id: UUID) -> HttpResponse:
     key = Brief.objects.filter(id=brief_id).values_list("audio_key", flat=True).first()
     if not key or not is_signature_valid(key, request.GET.get("signature", "")):

@@ -14,8 +14,10 @@ from portfolio_brief.markets.models import Instrument
 from portfolio_brief.markets.selectors import get_market_indexes
 from portfolio_brief.markets.types import MarketSnapshot, QuoteData
 
-# A move is in step with its index when they differ by less than this share of the larger one.
+# A move is in step with its index when they differ by less than this share of the larger one,
+# or by less than this many percentage points.
 IN_STEP_RATIO = Decimal("0.3")
+IN_STEP_POINTS = Decimal("0.2")
 
 _INDEX_NAMES: dict[str, tuple[str, str]] = {
     Market.US: ("S&P 500", "S&P 500"),
@@ -140,7 +142,7 @@ def _compare(own: _Clause, index: _Clause) -> Comparison | None:
     if is_rise != (index.change_pct > 0):
         return None
     own_size, index_size = abs(own.change_pct), abs(index.change_pct)
-    if abs(own_size - index_size) < IN_STEP_RATIO * max(own_size, index_size):
+    if abs(own_size - index_size) < max(IN_STEP_RATIO * max(own_size, index_size), IN_STEP_POINTS):
         return Comparison.IN_STEP
     if own_size > index_size:
         return Comparison.LARGER_RISE if is_rise else Comparison.LARGER_FALL

@@ -53,8 +53,12 @@ _ENGLISH_VERBS = {
         ("rose", "rising"), ("gained", "gaining"), ("climbed", "climbing")
     ),
     "large_rise": _build_english_verbs(("jumped", "jumping"), ("surged", "surging")),
-    "small_fall": _build_english_verbs(("eased", "easing"), ("dipped", "dipping")),
-    "fall": _build_english_verbs(("fell", "falling"), ("slipped", "slipping"), ("lost", "losing")),
+    "small_fall": _build_english_verbs(
+        ("eased", "easing"), ("dipped", "dipping"), ("slipped", "slipping")
+    ),
+    "fall": _build_english_verbs(
+        ("fell", "falling"), ("declined", "declining"), ("lost", "losing")
+    ),
     "large_fall": _build_english_verbs(("dropped", "dropping"), ("tumbled", "tumbling")),
 }
 _KOREAN_RISE_VERBS = _build_korean_verbs(("올랐", "올라"), ("상승했", "상승해"))

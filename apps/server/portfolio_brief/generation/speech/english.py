@@ -1,7 +1,7 @@
 """Writes English amounts, dates and acronyms as the words that a person would say."""
 
 import re
-from decimal import Decimal
+from fractions import Fraction
 
 from portfolio_brief.generation.speech.numbers import spell_integer
 from portfolio_brief.generation.wording import MONTH_NAMES
@@ -50,12 +50,13 @@ def _spell_money(match: re.Match[str]) -> str:
     unit = "dollars" if match["symbol"] == "$" else "Korean won"
     if scale := match["scale"] or _SCALE_NAMES.get((match["suffix"] or "").lower()):
         return f"{_spell_number(digits)} {scale} {unit}"
-    dollars, cents = divmod(Decimal(digits) * 100, 100)
-    if match["symbol"] == "₩" or cents % 1:
+    cent_count = Fraction(digits) * 100
+    if match["symbol"] == "₩" or cent_count % 1:
         return f"{_spell_number(digits)} {unit}"
-    parts = [_spell_count(int(dollars), "dollar")] if dollars or not cents else []
+    dollars, cents = divmod(int(cent_count), 100)
+    parts = [_spell_count(dollars, "dollar")] if dollars or not cents else []
     if cents:
-        parts.append(_spell_count(int(cents), "cent"))
+        parts.append(_spell_count(cents, "cent"))
     return " and ".join(parts)
 
 

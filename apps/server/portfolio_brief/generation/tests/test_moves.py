@@ -26,6 +26,7 @@ def _choose_first_option(monkeypatch):
         ("en", "103.4", "100.5", "Nvidia rose 3.4%, ahead of the S&P 500, which rose 0.5%."),
         ("en", "99", "98", "Nvidia fell 1%, holding up better than the S&P 500, which fell 2%."),
         ("en", "101", "101.1", "Nvidia rose 1%, in step with the S&P 500, which rose 1.1%."),
+        ("en", "99.7", "99.8", "Nvidia eased 0.3%, in step with the S&P 500, which eased 0.2%."),
         ("en", "95", "100.2", "Nvidia dropped 5% while the S&P 500 edged up 0.2%."),
         ("en", "100.01", "100", "Nvidia barely moved, much like the S&P 500."),
         ("ko", "103.4", "100.5", "엔비디아는 3.4% 올라, 0.5% 오른 S&P 500을 앞섰어요."),

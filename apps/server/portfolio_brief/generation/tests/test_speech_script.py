@@ -87,3 +87,7 @@ def test_quantity_is_read_without_a_date():
 
 def test_cited_headline_is_read_without_its_link():
     assert build_script("“[Chips climb](source:s1)”", [], "en") == ["Chips climb"]
+
+
+def test_amount_at_the_quantity_and_cost_limits_is_read():
+    assert spell_out(f"${10**30:,}", "en") == "one nonillion dollars"

@@ -108,6 +108,16 @@ captureScreen('brief in progress', async (scene) => {
   await capture('reader-writing');
 });
 
+captureScreen('reader of a failed brief', async (scene) => {
+  const { page, api, translate, capture } = scene;
+  await api.importHoldings(VARIED_HOLDINGS);
+  await overrideBrief(scene, { status: 'failed' });
+  await openBriefsTab(scene);
+  await openBrief(scene, ['First brief', '첫 브리핑']);
+  await expect(page.getByText(translate('Your next one', '다음 브리핑은'))).toBeVisible();
+  await capture('reader-failed');
+});
+
 captureScreen('briefs without content', async (scene) => {
   const { page, translate, capture } = scene;
   await openBriefsTab(scene);

@@ -30,7 +30,7 @@ captureScreen('review', async (scene) => {
 
   await page.context().setOffline(true);
   await page
-    .getByText(translate(/^You’re offline/, /^오프라인 상태/))
+    .getByText(translate(/^You’re offline/, /^오프라인/))
     .last()
     .scrollIntoViewIfNeeded();
   await capture('review-offline');

@@ -63,7 +63,7 @@ export function ContributionBars({ brief }: { brief: Brief }) {
           <Text {...TEXT_PROPS} className={`min-w-0 shrink py-[3px] ${labelWidthClass}`}>
             {label}
           </Text>
-          <View className="min-w-8 flex-1 justify-center self-stretch">
+          <View className="min-w-6 flex-1 justify-center self-stretch">
             <View className="absolute inset-y-0 w-px bg-border" style={{ left: toPercent(axis) }} />
             <View
               className={`h-2 min-w-[2px] rounded-full ${BAR_CLASSES[tone]}`}

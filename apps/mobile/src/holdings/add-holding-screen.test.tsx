@@ -132,4 +132,41 @@ describe('Add Holding', () => {
 
     expect(await screen.findByText('Enter whole won, with no decimals.')).toBeOnTheScreen();
   });
+
+  describe('after switching away from a typed cash amount', () => {
+    async function renderWithHiddenCash() {
+      const app = await renderAddHolding();
+      await app.user.press(screen.getByRole('radio', { name: 'Cash' }));
+      await app.user.press(screen.getByRole('radio', { name: 'Korean won' }));
+      await app.user.type(screen.getByLabelText('Amount'), '700,000');
+      await app.user.press(screen.getByRole('radio', { name: /^Stock/ }));
+      return app;
+    }
+
+    it('keeps the amount and its currency', async () => {
+      const { user } = await renderWithHiddenCash();
+
+      await user.press(screen.getByRole('radio', { name: 'Cash' }));
+
+      expect(screen.getByLabelText('Amount')).toHaveDisplayValue('700,000');
+      expect(screen.getByRole('radio', { name: 'Korean won' })).toBeChecked();
+    });
+
+    it('asks for confirmation on Close', async () => {
+      const { user } = await renderWithHiddenCash();
+
+      await user.press(screen.getByRole('button', { name: 'Close' }));
+
+      expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    });
+
+    it('returns to Home when a stock is saved', async () => {
+      const { user } = await renderWithHiddenCash();
+      await user.press(await screen.findByRole('button', { name: 'AAPL' }));
+
+      await user.press(await screen.findByRole('button', { name: 'Save' }));
+
+      expect(await screen.findByText('Total value')).toBeOnTheScreen();
+    });
+  });
 });

@@ -24,7 +24,8 @@ export function AddHoldingScreen() {
           onChange={setKind}
         />
       </View>
-      {kind === 'cash' ? <CashForm /> : <InstrumentSearch />}
+      {kind === 'instrument' && <InstrumentSearch />}
+      <CashForm isVisible={kind === 'cash'} />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { SegmentedControl, Text } from '~/ui';
 
 import { HoldingForm } from './holding-form';
 
-export function CashForm() {
+export function CashForm({ isVisible }: { isVisible: boolean }) {
   const { t } = useTranslation(['holdings', 'common']);
   const { data: portfolio } = useGetPortfolio();
   const [currency, setCurrency] = useState(useDisplayCurrency().currency);
@@ -19,6 +19,7 @@ export function CashForm() {
       quote={null}
       rate={null}
       holdings={portfolio?.holdings}
+      isVisible={isVisible}
     >
       <View className="gap-1 py-1">
         <Text variant="caption" weight="semibold" tone="secondary">

@@ -1,4 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,9 @@ export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
   const { t } = useTranslation('holdings');
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  // An unfocused screen must not block the navigation that follows a save on the focused one.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasChanges && isFocused, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges() {
     setBlockedAction(undefined);

@@ -19,10 +19,17 @@ import { useSaveHolding } from './use-save-holding';
 interface HoldingFormProps extends HoldingFormOptions, PropsWithChildren {
   /** The holdings that a new entry can merge into. */
   holdings?: readonly Holding[];
+  /** While false, the form renders no fields and keeps its input. */
+  isVisible?: boolean;
 }
 
 /** Adds or edits one holding. `children` appear above the fields. */
-export function HoldingForm({ holdings = [], children, ...options }: HoldingFormProps) {
+export function HoldingForm({
+  holdings = [],
+  isVisible = true,
+  children,
+  ...options
+}: HoldingFormProps) {
   const { instrument, quote, rate } = options;
   const { t } = useTranslation(['holdings', 'common']);
   const navigation = useAppNavigation();
@@ -45,6 +52,11 @@ export function HoldingForm({ holdings = [], children, ...options }: HoldingForm
       navigation.popTo('Tabs', { screen: 'Home' });
     }
   }, [isSuccess, editedHolding, navigation]);
+
+  const discardSheet = <DiscardChangesSheet hasChanges={form.formState.isDirty && !isSuccess} />;
+  if (!isVisible) {
+    return discardSheet;
+  }
 
   const unit = getQuantityUnit(instrument.market);
   const latestPriceHint = isCostInitial && !editedHolding ? t('form.costIsLatestPrice') : undefined;
@@ -103,7 +115,7 @@ export function HoldingForm({ holdings = [], children, ...options }: HoldingForm
           onPress={form.handleSubmit((values) => mutate({ position: values, isCostInitial }))}
         />
       </Footer>
-      <DiscardChangesSheet hasChanges={form.formState.isDirty && !isSuccess} />
+      {discardSheet}
     </>
   );
 }

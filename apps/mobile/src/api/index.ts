@@ -11,3 +11,4 @@ export { useServerEvent, type ServerEvent } from './server-events';
 export { useConnectionRecovery } from './use-connection-recovery';
 export { useErrorMessage } from './use-error-message';
 export { useLiveEvents } from './use-live-events';
+export { useQueryError } from './use-query-error';

@@ -1,4 +1,5 @@
 import { NetworkError } from '@portfolio-brief/api-client';
+import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +12,19 @@ import { useErrorMessage } from './use-error-message';
 export function QueryErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const retry = useMutation({ mutationFn: async () => onRetry() });
   return (
     <EmptyState
       icon={error instanceof NetworkError ? WifiOff : CircleAlert}
       title={t('errors.loadTitle')}
       message={getErrorMessage(error)}
     >
-      <Button variant="secondary" label={t('retry')} onPress={onRetry} />
+      <Button
+        variant="secondary"
+        label={t('retry')}
+        isLoading={retry.isPending}
+        onPress={() => retry.mutate()}
+      />
     </EmptyState>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { ConnectivityBanner, QueryErrorState, useIsOffline } from '~/api';
+import { ConnectivityBanner, QueryErrorState, useIsOffline, useQueryError } from '~/api';
 import { EmptyState, LargeHeader, Screen, Text } from '~/ui';
 
 import { QuestionComposer } from './question-composer';
@@ -69,11 +69,12 @@ function QuestionsLeft({ quota: { remaining, limit } }: { quota: AskQuota }) {
 
 function ThreadPlaceholder({ thread }: { thread: ReturnType<typeof useThread> }) {
   const { t } = useTranslation('ask');
+  const error = useQueryError(thread);
   if (thread.data) {
     return <EmptyState icon={MessageCircle} title={t('emptyTitle')} message={t('emptyMessage')} />;
   }
-  if (thread.error) {
-    return <QueryErrorState error={thread.error} onRetry={thread.refetch} />;
+  if (error) {
+    return <QueryErrorState error={error} onRetry={thread.refetch} />;
   }
   return <ThreadSkeleton />;
 }

@@ -1,11 +1,12 @@
 import type { BriefType } from '@portfolio-brief/api-client';
+import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { QueryErrorState } from '~/api';
+import { QueryErrorState, useQueryError } from '~/api';
 import { useAppNavigation, type ScreenProps } from '~/navigation';
 import { useColors } from '~/theme';
 import {
@@ -32,24 +33,22 @@ export function BriefReaderScreen({ route: { params } }: ScreenProps<'BriefReade
 
 /** A scheduled notification names a slot, whose brief may not exist yet. */
 function SlotReader({ type, slotDate }: { type: BriefType; slotDate: string }) {
-  const { data: brief, error, refetch } = useSlotBrief(type, slotDate);
+  const query = useSlotBrief(type, slotDate);
+  const brief = query.data;
   if (brief) return <BriefReader key={brief.id} briefId={brief.id} />;
   return (
     <ReaderFrame type={type}>
-      {brief === null ? (
-        <UnreadyBrief isInProgress />
-      ) : (
-        <Placeholder error={error} onRetry={refetch} />
-      )}
+      {brief === null ? <UnreadyBrief isInProgress /> : <Placeholder query={query} />}
     </ReaderFrame>
   );
 }
 
 function BriefReader({ briefId }: { briefId: string }) {
-  const { data: brief, error, refetch } = useBrief(briefId);
+  const query = useBrief(briefId);
+  const brief = query.data;
   return (
     <ReaderFrame type={brief?.type}>
-      {brief === undefined && <Placeholder error={error} onRetry={refetch} />}
+      {brief === undefined && <Placeholder query={query} />}
       {brief?.status === 'ready' && <BriefArticle brief={brief} />}
       {brief && brief.status !== 'ready' && <UnreadyBrief isInProgress={isBeingWritten(brief)} />}
     </ReaderFrame>
@@ -66,11 +65,12 @@ function ReaderFrame({ type, children }: PropsWithChildren<{ type: BriefType | u
   );
 }
 
-function Placeholder({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+function Placeholder({ query }: { query: UseQueryResult }) {
+  const error = useQueryError(query);
   return (
     <ScreenScrollView>
       {error ? (
-        <QueryErrorState error={error} onRetry={onRetry} />
+        <QueryErrorState error={error} onRetry={query.refetch} />
       ) : (
         <SkeletonGroup className="gap-3 px-1">
           <Skeleton className="h-4 w-40" />

@@ -6,7 +6,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
-import { ConnectivityBanner, QueryErrorState, useIsOffline } from '~/api';
+import { ConnectivityBanner, QueryErrorState, useIsOffline, useQueryError } from '~/api';
 import { useFormat } from '~/format';
 import { useAppNavigation } from '~/navigation';
 import {
@@ -84,8 +84,14 @@ function ListPlaceholder({ pages }: { pages: BriefPages }) {
   const { t } = useTranslation('briefs');
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
-  if (pages.isLoadingError) return <QueryErrorState error={pages.error} onRetry={pages.refetch} />;
-  if (pages.isPending) return <BriefListSkeleton />;
+  const error = useQueryError(pages);
+  if (pages.data === undefined) {
+    return error ? (
+      <QueryErrorState error={error} onRetry={pages.refetch} />
+    ) : (
+      <BriefListSkeleton />
+    );
+  }
   return (
     <EmptyState icon={Headphones} title={t('empty.title')} message={t('empty.message')}>
       <Button

@@ -6,9 +6,9 @@ import { isBeingWritten } from './briefs.rules';
 
 /** The latest brief of a user with holdings, or the progress of their first. */
 export function LatestBriefCard() {
-  const { data: briefs, isLoadingError } = useBriefPages({ isExpectingBrief: true });
+  const { data: briefs, isFetched } = useBriefPages({ isExpectingBrief: true });
   if (briefs === undefined) {
-    return isLoadingError ? null : <Skeleton className="h-[120px]" />;
+    return isFetched ? null : <Skeleton className="h-[120px]" />;
   }
   const latestBrief = briefs.find((brief) => brief.status === 'ready');
   if (latestBrief) return <BriefCard brief={latestBrief} />;

@@ -7,7 +7,7 @@ import {
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '~/api';
+import { useErrorMessage, useQueryError } from '~/api';
 import { ConfirmPositions } from '~/imports';
 import { useAppNavigation } from '~/navigation';
 import { ScreenScrollView, SkeletonList } from '~/ui';
@@ -32,6 +32,7 @@ export function ConfirmStep({ connectionId, onSubmit, onConfirmed, onRestart }: 
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
   const preview = useGetConnectionPositions(connectionId, { query: { gcTime: 0 } });
+  const previewError = useQueryError(preview);
   const confirmation = useConfirmConnection({
     mutation: { onMutate: onSubmit, onSuccess: onConfirmed },
   });
@@ -42,12 +43,12 @@ export function ConfirmStep({ connectionId, onSubmit, onConfirmed, onRestart }: 
   }
 
   // The server deletes a connection that stays unconfirmed.
-  if (isNotFound(preview.error) || isNotFound(confirmation.error)) {
+  if (isNotFound(previewError) || isNotFound(confirmation.error)) {
     return <StoppedStep reason="expired" onRetry={onRestart} />;
   }
   if (preview.data === undefined) {
-    return preview.error ? (
-      <FailedStep error={preview.error} onRetry={preview.refetch} />
+    return previewError ? (
+      <FailedStep error={previewError} onRetry={preview.refetch} />
     ) : (
       <ScreenScrollView>
         <SkeletonList />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage, useIsOffline } from '~/api';
+import { useErrorMessage, useIsOffline, useQueryError } from '~/api';
 import { useAppNavigation } from '~/navigation';
 import {
   Banner,
@@ -83,7 +83,9 @@ export function ConnectionsSection() {
   const { t } = useTranslation(['brokerage', 'common']);
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
-  const { data, isError, refetch } = useGetConnections();
+  const query = useGetConnections();
+  const { data, refetch } = query;
+  const isError = useQueryError(query) !== null;
   const [connectionToRemove, setConnectionToRemove] = useState<Connection | null>(null);
 
   return (

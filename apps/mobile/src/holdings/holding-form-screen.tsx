@@ -1,7 +1,7 @@
 import { useGetInstrument, useGetPortfolio, type Market } from '@portfolio-brief/api-client';
 import { useTranslation } from 'react-i18next';
 
-import { QueryErrorState } from '~/api';
+import { QueryErrorState, useQueryError } from '~/api';
 import type { ScreenProps } from '~/navigation';
 import { Header, Screen, ScreenScrollView } from '~/ui';
 
@@ -19,15 +19,16 @@ function NewHoldingForm({ symbol, market, quantity }: NewHoldingFormProps) {
   const portfolioQuery = useGetPortfolio();
   // Never cached, because an old price would become the cost when this request fails.
   const detailQuery = useGetInstrument(market, symbol, { query: { gcTime: 0 } });
+  const detailError = useQueryError(detailQuery);
 
-  // `isPending` would recur on each retry of a failed portfolio request, and discard the input.
-  if (detailQuery.isPending || !portfolioQuery.isFetched) {
+  // `isPending` would recur on each retry of a failed request, and discard the input or the error.
+  if (!detailQuery.isFetched || !portfolioQuery.isFetched) {
     return <HoldingSkeleton />;
   }
   if (detailQuery.data === undefined) {
     return (
       <ScreenScrollView>
-        <QueryErrorState error={detailQuery.error} onRetry={() => detailQuery.refetch()} />
+        <QueryErrorState error={detailError} onRetry={() => detailQuery.refetch()} />
       </ScreenScrollView>
     );
   }

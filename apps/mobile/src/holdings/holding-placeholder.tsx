@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryErrorState } from '~/api';
+import { QueryErrorState, useQueryError } from '~/api';
 import { useAppNavigation } from '~/navigation';
 import { Button, EmptyState, ScreenScrollView, Skeleton, SkeletonGroup } from '~/ui';
 
@@ -24,13 +24,14 @@ export function HoldingSkeleton() {
 export function HoldingPlaceholder({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation('holdings');
   const navigation = useAppNavigation();
-  if (query.isPending) {
+  const error = useQueryError(query);
+  if (query.isPending && !error) {
     return <HoldingSkeleton />;
   }
   return (
     <ScreenScrollView>
       {query.data === undefined ? (
-        <QueryErrorState error={query.error} onRetry={() => query.refetch()} />
+        <QueryErrorState error={error} onRetry={() => query.refetch()} />
       ) : (
         <EmptyState
           icon={SearchX}

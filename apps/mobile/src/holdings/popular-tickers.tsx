@@ -15,17 +15,17 @@ export function PopularTickers() {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const { getInstrumentTitle } = useFormat();
-  const { data, isPending } = useListPopularInstruments();
+  const { data, isFetched } = useListPopularInstruments();
 
   // The chips are a shortcut, so a failure to load them needs no message.
-  if (data === undefined && !isPending) {
+  if (data === undefined && isFetched) {
     return null;
   }
   return (
     <View className="gap-2">
       <SectionHeader title={t('add.popular')} />
       <View className="flex-row flex-wrap gap-2">
-        {isPending &&
+        {data === undefined &&
           Array.from({ length: SKELETON_CHIP_COUNT }, (_, index) => (
             <Skeleton key={index} className="h-11 w-20" />
           ))}

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useQueryError } from '~/api';
 import { getChangeTone, useFormat } from '~/format';
 import { AmountHeadline, SegmentedControl, Text } from '~/ui';
 
@@ -31,6 +32,7 @@ export function PriceSection({ quote }: { quote: Quote }) {
   const [range, setRange] = useState<GetInstrumentHistoryRange>('1M');
   const [scrubbedIndex, setScrubbedIndex] = useState<number | null>(null);
   const { query, bars } = usePriceHistory(quote, range);
+  const error = useQueryError(query);
 
   const firstBar = bars?.[0];
   const scrubbedBar = scrubbedIndex === null ? undefined : bars?.[scrubbedIndex];
@@ -75,7 +77,7 @@ export function PriceSection({ quote }: { quote: Quote }) {
         bars={bars}
         currency={quote.currency}
         dateStyle={range === '1Y' ? 'year' : 'short'}
-        isError={query.isError}
+        isError={error !== null}
         onRetry={() => query.refetch()}
         onScrub={setScrubbedIndex}
       />

@@ -4,7 +4,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryErrorState } from '~/api';
+import { QueryErrorState, useQueryError } from '~/api';
 import { useAppNavigation } from '~/navigation';
 import { Banner, Button, Divider, EmptyState, SkeletonList, Text } from '~/ui';
 
@@ -15,14 +15,15 @@ export function SearchResults({ text }: { text: string }) {
   const { t } = useTranslation(['holdings', 'common']);
   const navigation = useAppNavigation();
   const { query, search, missingSymbol, isLookedUp, lookUpSymbol } = useInstrumentSearch(text);
-  const { data, error, isPlaceholderData } = search;
+  const { data, isPlaceholderData } = search;
+  const error = useQueryError(search);
   const retrySearch = () => search.refetch();
 
   if (error instanceof ApiError && error.code === 'market_data_unavailable') {
     const action = { label: t('common:retry'), onPress: retrySearch };
     return <Banner tone="warning" message={t('search.unavailable')} action={action} />;
   }
-  if (error && data === undefined) {
+  if (error && (data === undefined || isPlaceholderData)) {
     return <QueryErrorState error={error} onRetry={retrySearch} />;
   }
   if (data === undefined || (isPlaceholderData && data.results.length === 0)) {

@@ -2,14 +2,16 @@ import { ApiError, useGetHoldingNote, type HoldingNote } from '@portfolio-brief/
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '~/api';
+import { useErrorMessage, useQueryError } from '~/api';
 import { DatedText, SourceList } from '~/figures';
 import { useFormat } from '~/format';
 import { Button, Card, Skeleton, SkeletonGroup, Text } from '~/ui';
 
 export function HoldingNoteCard({ holdingId }: { holdingId: string }) {
   const { t } = useTranslation('notes');
-  const { data: note, error, refetch } = useGetHoldingNote(holdingId);
+  const query = useGetHoldingNote(holdingId);
+  const { data: note, refetch } = query;
+  const error = useQueryError(query);
 
   return (
     <Card className="gap-2">

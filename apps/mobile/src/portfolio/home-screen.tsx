@@ -2,7 +2,7 @@ import { useGetPortfolio, useGetPortfolioHistory } from '@portfolio-brief/api-cl
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { ConnectivityBanner } from '~/api';
+import { ConnectivityBanner, useQueryError } from '~/api';
 import { LatestBriefCard } from '~/briefs';
 import { ConnectionNotices, useSyncConnections } from '~/brokerage';
 import { useAppNavigation } from '~/navigation';
@@ -30,6 +30,7 @@ export function HomeScreen() {
   const syncConnections = useSyncConnections();
   const portfolioQuery = useGetPortfolio({ query: LIVE_QUERY_OPTIONS });
   const historyQuery = useGetPortfolioHistory({ query: HISTORY_QUERY_OPTIONS });
+  const error = useQueryError(portfolioQuery);
   const cachedAt = useCachedAt(portfolioQuery);
   const portfolio = portfolioQuery.data;
   useFirstHoldingPrompt(portfolio);
@@ -52,7 +53,7 @@ export function HomeScreen() {
     <Screen>
       <HomeToolbar />
       {portfolio === undefined ? (
-        <PortfolioPlaceholder error={portfolioQuery.error} onRetry={refreshHome} />
+        <PortfolioPlaceholder error={error} onRetry={refreshHome} />
       ) : (
         <HoldingList portfolio={portfolio} onRefresh={refreshHome} onSelectHolding={openHolding}>
           <ConnectivityBanner />

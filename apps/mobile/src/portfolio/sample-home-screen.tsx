@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConnectivityBanner } from '~/api';
+import { ConnectivityBanner, useQueryError } from '~/api';
 import { BriefCard } from '~/briefs';
 import { useAppNavigation } from '~/navigation';
 import { MiniPlayer } from '~/player';
@@ -20,6 +20,7 @@ export function SampleHomeScreen() {
   const { t } = useTranslation(['portfolio', 'common']);
   const navigation = useAppNavigation();
   const sampleQuery = useGetSample({ language: useLanguage() }, { query: LIVE_QUERY_OPTIONS });
+  const error = useQueryError(sampleQuery);
   const cachedAt = useCachedAt(sampleQuery);
   const sample = sampleQuery.data;
 
@@ -33,7 +34,7 @@ export function SampleHomeScreen() {
         <CurrencyToggle />
       </View>
       {sample === undefined ? (
-        <PortfolioPlaceholder error={sampleQuery.error} onRetry={sampleQuery.refetch} />
+        <PortfolioPlaceholder error={error} onRetry={sampleQuery.refetch} />
       ) : (
         <HoldingList portfolio={sample.portfolio} onRefresh={sampleQuery.refetch}>
           <Banner icon={Info} title={t('sample.title')} message={t('sample.message')} />

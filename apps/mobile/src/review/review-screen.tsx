@@ -3,7 +3,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { ConnectivityBanner, QueryErrorState, useIsOffline } from '~/api';
+import { ConnectivityBanner, QueryErrorState, useIsOffline, useQueryError } from '~/api';
 import { DatedText } from '~/figures';
 import { useFormat } from '~/format';
 import { useAppNavigation } from '~/navigation';
@@ -28,7 +28,9 @@ const ALLOCATION_NAMES = ['asset_class', 'sector', 'currency'] as const;
 
 export function ReviewScreen() {
   const { t } = useTranslation('review');
-  const { data, error, refetch } = useGetReview();
+  const query = useGetReview();
+  const { data, refetch } = query;
+  const error = useQueryError(query);
 
   function renderContent() {
     if (data === undefined) {

@@ -1,13 +1,15 @@
 import { useGetProfile, type BriefType } from '@portfolio-brief/api-client';
 
-import { useErrorMessage } from '~/api';
+import { useErrorMessage, useQueryError } from '~/api';
 import { useSaveProfile } from '~/profile';
 import { showToast } from '~/ui';
 
 /** A change shows at once, and reverts with a toast if its save fails. */
 export function useNotifyTypes() {
   const getErrorMessage = useErrorMessage();
-  const { data: profile, isError, refetch } = useGetProfile();
+  const query = useGetProfile();
+  const { data: profile, refetch } = query;
+  const isError = useQueryError(query) !== null;
   const update = useSaveProfile({ onError: (error) => showToast(getErrorMessage(error)) });
   const notifyTypes = update.isPending ? update.variables.data.notify_types : profile?.notify_types;
 

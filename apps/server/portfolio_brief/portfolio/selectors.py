@@ -38,20 +38,20 @@ class PortfolioOverview:
 
 
 def get_positions(user_id: UUID) -> list[HeldPosition]:
-    return [position for _, position in load_positions(Holding.objects.filter(user_id=user_id))]
+    return [position for _, position in load_positions(user_id=user_id)]
 
 
 def get_positions_by_user(user_ids: Sequence[UUID]) -> dict[UUID, list[HeldPosition]]:
     """Every user's positions in one query. A user without holdings has an empty list."""
     positions_by_user: dict[UUID, list[HeldPosition]] = {user_id: [] for user_id in user_ids}
-    for user_id, position in load_positions(Holding.objects.filter(user_id__in=user_ids)):
+    for user_id, position in load_positions(user_id__in=user_ids):
         positions_by_user[user_id].append(position)
     return positions_by_user
 
 
 def get_holding(user_id: UUID, holding_id: UUID) -> HeldPosition:
     """Raise Http404 if the holding does not exist or belongs to another user."""
-    for _, position in load_positions(Holding.objects.filter(user_id=user_id, id=holding_id)):
+    for _, position in load_positions(user_id=user_id, id=holding_id):
         return position
     raise Http404
 

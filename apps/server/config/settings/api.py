@@ -10,7 +10,7 @@ REST_FRAMEWORK = {
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["django_orjson.rest_framework.JSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "portfolio_brief.core.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "portfolio_brief.core.schema.ProblemAutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["portfolio_brief.core.throttling.ScopeThrottle"],

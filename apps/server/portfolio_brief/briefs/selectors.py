@@ -13,6 +13,8 @@ from portfolio_brief.portfolio.models import Holding
 SCHEDULE_DURATION = timedelta(days=7)
 # The app announces a night's slot at 07:00, so the schedule keeps it from 22:00 until then.
 SCHEDULE_LOOKBACK = timedelta(hours=10)
+# These brief types require a holding in one of the markets. For the others, any holding suffices.
+REQUIRED_MARKETS: dict[str, tuple[str, ...]] = dict.fromkeys(SEOUL_TYPES, KOREAN_MARKETS)
 
 
 def get_readable_brief(brief_id: UUID, user_id: UUID | None) -> Brief:
@@ -28,21 +30,21 @@ def get_latest_sample_brief(language: str) -> Brief | None:
 def get_recipients(slot: Slot) -> QuerySet[User]:
     """Return the users whose holdings and time zone entitle them to `slot`'s brief."""
     holdings = Holding.objects.filter(user=OuterRef("pk"))
-    if slot.type in SEOUL_TYPES:
-        holdings = holdings.filter(instrument__market__in=KOREAN_MARKETS)
+    if markets := REQUIRED_MARKETS.get(slot.type):
+        holdings = holdings.filter(instrument__market__in=markets)
     users = User.objects.filter(Exists(holdings))
     return users.filter(time_zone=slot.time_zone) if slot.time_zone else users
 
 
 def filter_user_slots(user: User, slots: list[Slot]) -> list[Slot]:
-    """Return the `slots` that `user` receives, with one query per brief type."""
-    slots_by_type = {slot.type: slot for slot in slots}
-    received_types = {
-        brief_type
-        for brief_type, slot in slots_by_type.items()
-        if get_recipients(slot).filter(pk=user.pk).exists()
-    }
-    return [slot for slot in slots if slot.type in received_types]
+    """Return the `slots`, all built for `user.time_zone`, that `user` receives."""
+    holdings = Holding.objects.filter(user=user)
+    held_markets = set(holdings.values_list("instrument__market", flat=True).distinct())
+    return [
+        slot
+        for slot in slots
+        if held_markets.intersection(REQUIRED_MARKETS.get(slot.type, held_markets))
+    ]
 
 
 def get_schedule(user: User, now: datetime) -> list[Slot]:

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 from functools import lru_cache
+from operator import attrgetter
 from uuid import UUID
 
 from django.core.cache import caches
@@ -30,10 +31,13 @@ CLOSE_LOOKBACK = timedelta(days=14)
 
 DateByMarket = Callable[[str], date]
 
+# Built once, as most requests run it. It is never evaluated: `all` returns a copy.
+_VERSION_VALUES = SnapshotVersion.objects.values_list("value", flat=True)
+
 
 def get_snapshot() -> MarketSnapshot:
     """Return the latest quote of every priced instrument, and the latest USD/KRW rate."""
-    version = SnapshotVersion.objects.values_list("value", flat=True).first()
+    version = next(iter(_VERSION_VALUES.all()), None)
     return _load_snapshot(version) if version else _query_snapshot()
 
 
@@ -46,12 +50,7 @@ def get_daily_snapshots(
     instrument_ids: Iterable[int], start: date, end: date
 ) -> dict[date, MarketSnapshot]:
     """Return the daily snapshot of each calendar day from `start` through `end`."""
-    history = _load_history(instrument_ids, start, end)
-
-    def build_snapshot(day: date) -> MarketSnapshot:
-        return history.build_snapshot(lambda _market: day)
-
-    return {day: build_snapshot(day) for day in calendar.iterate_days(start, end)}
+    return _load_history(instrument_ids, start, end).build_daily_snapshots(start, end)
 
 
 def get_past_snapshot(instrument_ids: Iterable[int], at: datetime) -> MarketSnapshot:
@@ -122,18 +121,25 @@ class _History:
         for instrument_id, bars in self.bars.items():
             latest = self.latest.quotes[instrument_id]
             if closes := _select_closes(latest, bars, get_end_date(latest.market), start):
-                bar, previous_close = closes
-                quotes[instrument_id] = QuoteData(
-                    latest.symbol,
-                    latest.market,
-                    bar.close,
-                    previous_close,
-                    latest.currency,
-                    _get_close_time(latest, latest.market, bar.date),
-                    bar.date,
-                    latest.source,
-                )
+                quotes[instrument_id] = _build_quote(latest, *closes)
         return MarketSnapshot(quotes, self._build_fx(get_end_date(Market.CASH), start))
+
+    def build_daily_snapshots(self, start: date, end: date) -> dict[date, MarketSnapshot]:
+        """Build each bar's quote once. A day without a bar keeps the previous day's quote."""
+        new_quotes_by_day: dict[date, dict[int, QuoteData]] = defaultdict(dict)
+        for instrument_id, bars in self.bars.items():
+            latest = self.latest.quotes[instrument_id]
+            for index in range(_count_bars_through(bars, start), _count_bars_through(bars, end)):
+                bar = bars[index]
+                quote = _build_quote(latest, bar, _get_previous_close(latest, bars, index))
+                new_quotes_by_day[bar.date][instrument_id] = quote
+
+        quotes = self.build_snapshot(lambda _market: start).quotes
+        snapshots = {}
+        for day in calendar.iterate_days(start, end):
+            quotes = {**quotes, **new_quotes_by_day[day]}
+            snapshots[day] = MarketSnapshot(quotes, self._build_fx(day, None))
+        return snapshots
 
     def _build_fx(self, end: date, start: date | None) -> FxData | None:
         latest = self.latest.fx
@@ -171,21 +177,38 @@ def _select_closes(
     latest: QuoteData | FxData, bars: list[Bar], end: date, start: date | None
 ) -> tuple[Bar, Decimal | None] | None:
     """Return the bar at `end` and the close that it is compared with."""
-    bar = _find_bar(bars, end)
-    if bar is None:
+    index = _count_bars_through(bars, end) - 1
+    if index < 0:
         return None
-    if start is not None:
-        start_bar = _find_bar(bars, start)
-        return bar, start_bar.close if start_bar else None
-    if bar.date == latest.trading_date:
-        return bar, latest.previous_close
+    if start is None:
+        return bars[index], _get_previous_close(latest, bars, index)
+    start_index = _count_bars_through(bars, start) - 1
+    return bars[index], bars[start_index].close if start_index >= 0 else None
+
+
+def _count_bars_through(bars: list[Bar], day: date) -> int:
+    return bisect_right(bars, day, key=attrgetter("date"))
+
+
+def _get_previous_close(latest: QuoteData | FxData, bars: list[Bar], index: int) -> Decimal | None:
+    day = bars[index].date
+    if day == latest.trading_date:
+        return latest.previous_close
     market = latest.market if isinstance(latest, QuoteData) else Market.CASH
-    return bar, get_previous_close(market, bar.date, _find_bar(bars, bar.date - calendar.ONE_DAY))
+    return get_previous_close(market, day, bars[index - 1] if index else None)
 
 
-def _find_bar(bars: list[Bar], day: date) -> Bar | None:
-    index = bisect_right(bars, day, key=lambda bar: bar.date)
-    return bars[index - 1] if index else None
+def _build_quote(latest: QuoteData, bar: Bar, previous_close: Decimal | None) -> QuoteData:
+    return QuoteData(
+        latest.symbol,
+        latest.market,
+        bar.close,
+        previous_close,
+        latest.currency,
+        _get_close_time(latest, latest.market, bar.date),
+        bar.date,
+        latest.source,
+    )
 
 
 def _get_close_time(latest: QuoteData | FxData, market: str, day: date) -> datetime:

@@ -27,6 +27,8 @@ def build_value_history(
         return []
     snapshot = snapshots[dates[0]]
     quoted_ids = instrument_ids & snapshot.quotes.keys()
+    snapshot = MarketSnapshot({id_: snapshot.quotes[id_] for id_ in quoted_ids}, snapshot.fx)
+    currencies = [position.instrument.currency for position in positions]
 
     points = []
     for day in dates:
@@ -35,14 +37,17 @@ def build_value_history(
         dated_prices = past_quotes.values() if quoted_ids else filter(None, [past.fx])
         snapshot = MarketSnapshot({**snapshot.quotes, **past_quotes}, past.fx or snapshot.fx)
         if any(price.trading_date == day for price in dated_prices):
-            points.append(HistoryPoint(day, _calculate_total_value(positions, snapshot)))
+            value = _calculate_total_value(positions, currencies, snapshot)
+            points.append(HistoryPoint(day, value))
     return points[::-1]
 
 
-def _calculate_total_value(positions: Sequence[Position], snapshot: MarketSnapshot) -> Money:
+def _calculate_total_value(
+    positions: Sequence[Position], currencies: Sequence[str], snapshot: MarketSnapshot
+) -> Money:
     rate = get_rate(snapshot)
     return sum_money(
-        convert_to_money(position.quantity * price, position.instrument.currency, rate)
-        for position in positions
+        convert_to_money(position.quantity * price, currency, rate)
+        for position, currency in zip(positions, currencies, strict=True)
         if (price := get_price(position.instrument, snapshot))
     )

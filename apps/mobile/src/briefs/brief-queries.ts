@@ -11,7 +11,7 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAppNavigation } from '~/navigation';
 
-import { isBeingWritten } from './briefs.rules';
+import { isBeingWritten, isSlotExpired } from './briefs.rules';
 
 /** Socket events refetch sooner. Polling covers visitors, who get none, and a closed socket. */
 const POLL_INTERVAL_MS = 5_000;
@@ -53,7 +53,10 @@ export function useSlotBrief(type: BriefType, slotDate: string) {
     {
       query: {
         select: (page) => page.results[0] ?? null,
-        refetchInterval: ({ state }) => getPollInterval(state.data?.results.length === 0),
+        refetchInterval: ({ state: { data, dataUpdatedAt } }) =>
+          getPollInterval(
+            data?.results.length === 0 && !isSlotExpired(type, slotDate, dataUpdatedAt),
+          ),
       },
     },
   );

@@ -1,5 +1,6 @@
 import type { BriefType } from '@portfolio-brief/api-client';
 import type { UseQueryResult } from '@tanstack/react-query';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { PropsWithChildren } from 'react';
@@ -21,7 +22,9 @@ import {
 
 import { BriefArticle } from './brief-article';
 import { useBrief, useSlotBrief } from './brief-queries';
-import { isBeingWritten } from './briefs.rules';
+import { isBeingWritten, isSlotExpired } from './briefs.rules';
+
+const UNREADY_ICONS = { writing: PenLine, failed: CircleAlert, skipped: CalendarX };
 
 export function BriefReaderScreen({ route: { params } }: ScreenProps<'BriefReader'>) {
   return 'briefId' in params ? (
@@ -36,9 +39,15 @@ function SlotReader({ type, slotDate }: { type: BriefType; slotDate: string }) {
   const query = useSlotBrief(type, slotDate);
   const brief = query.data;
   if (brief) return <BriefReader key={brief.id} briefId={brief.id} />;
+  // The response's time, not the current time: a cached empty result may predate the brief.
+  const isSkipped = isSlotExpired(type, slotDate, query.dataUpdatedAt);
   return (
     <ReaderFrame type={type}>
-      {brief === null ? <UnreadyBrief isInProgress /> : <Placeholder query={query} />}
+      {brief === null ? (
+        <UnreadyBrief state={isSkipped ? 'skipped' : 'writing'} />
+      ) : (
+        <Placeholder query={query} />
+      )}
     </ReaderFrame>
   );
 }
@@ -50,7 +59,9 @@ function BriefReader({ briefId }: { briefId: string }) {
     <ReaderFrame type={brief?.type}>
       {brief === undefined && <Placeholder query={query} />}
       {brief?.status === 'ready' && <BriefArticle brief={brief} />}
-      {brief && brief.status !== 'ready' && <UnreadyBrief isInProgress={isBeingWritten(brief)} />}
+      {brief && brief.status !== 'ready' && (
+        <UnreadyBrief state={isBeingWritten(brief) ? 'writing' : 'failed'} />
+      )}
     </ReaderFrame>
   );
 }
@@ -85,19 +96,18 @@ function Placeholder({ query }: { query: UseQueryResult }) {
   );
 }
 
-function UnreadyBrief({ isInProgress }: { isInProgress: boolean }) {
+function UnreadyBrief({ state }: { state: keyof typeof UNREADY_ICONS }) {
   const { t } = useTranslation('briefs');
   const navigation = useAppNavigation();
   const colors = useColors();
-  const state = isInProgress ? 'writing' : 'failed';
   return (
     <ScreenScrollView>
       <EmptyState
-        icon={isInProgress ? PenLine : CircleAlert}
+        icon={UNREADY_ICONS[state]}
         title={t(`${state}.title`)}
         message={t(`${state}.message`)}
       >
-        {isInProgress && <ActivityIndicator aria-hidden color={colors.accent} />}
+        {state === 'writing' && <ActivityIndicator aria-hidden color={colors.accent} />}
         <Button
           variant="text"
           label={t('seeAll')}

@@ -26,6 +26,10 @@ const en = {
     title: 'We couldn’t write this brief',
     message: 'Your next one will arrive on schedule.',
   },
+  skipped: {
+    title: 'This brief was skipped',
+    message: 'Its time passed before we could write it. Your other briefs are in the list.',
+  },
   empty: {
     title: 'No briefs yet',
     message: 'Add a holding, and your first brief will be ready moments later.',
@@ -60,6 +64,10 @@ const ko: typeof en = {
   failed: {
     title: '이 브리핑은 쓰지 못했어요',
     message: '다음 브리핑은 예정대로 도착해요.',
+  },
+  skipped: {
+    title: '이 브리핑은 건너뛰었어요',
+    message: '제때 준비하지 못했어요. 다른 브리핑은 목록에서 볼 수 있어요.',
   },
   empty: {
     title: '아직 브리핑이 없어요',

@@ -1,4 +1,10 @@
-import { getBarLayout, getFollowOffset, getListenMinutes, getSpokenIndex } from './briefs.rules';
+import {
+  getBarLayout,
+  getFollowOffset,
+  getListenMinutes,
+  getSpokenIndex,
+  isSlotExpired,
+} from './briefs.rules';
 
 const TIMINGS = [
   { start: 4, end: 19.5 },
@@ -64,5 +70,19 @@ describe('getBarLayout', () => {
 
   it('gives an amount of 0 no width', () => {
     expect(layOutAmounts('0')).toMatchObject({ axis: 0, bars: [{ start: 0, width: 0 }] });
+  });
+});
+
+describe('isSlotExpired', () => {
+  it.each([
+    ['us_pre', '2027-01-08', '2027-01-08T12:30-05:00', '2027-01-08T13:00-05:00'],
+    ['us_mid', '2027-01-08', '2027-01-08T16:30-05:00', '2027-01-08T17:00-05:00'],
+    ['us_close', '2027-01-08', '2027-01-11T16:30-05:00', '2027-01-11T17:00-05:00'],
+    ['kr_open', '2027-11-18', '2027-11-18T16:45+09:00', '2027-11-18T17:00+09:00'],
+    ['kr_close', '2027-11-18', '2027-11-21T16:45+09:00', '2027-11-21T17:00+09:00'],
+    ['weekend', '2027-01-09', '2027-01-12T10:00-12:00', '2027-01-12T11:00-12:00'],
+  ] as const)('expires %s of %s after %s', (type, slotDate, serverDeadline, expiryTime) => {
+    expect(isSlotExpired(type, slotDate, Date.parse(serverDeadline))).toBe(false);
+    expect(isSlotExpired(type, slotDate, Date.parse(expiryTime))).toBe(true);
   });
 });

@@ -1,7 +1,25 @@
-import type { Brief, Contribution, ParagraphTiming } from '@portfolio-brief/api-client';
+import type { Brief, BriefType, Contribution, ParagraphTiming } from '@portfolio-brief/api-client';
 
 /** A seek can land slightly before its target, which must not select the previous paragraph. */
 const SEEK_TOLERANCE_SECONDS = 0.1;
+
+const HOUR_MS = 60 * 60 * 1000;
+const CATCH_UP_HOURS = 3 * 24;
+
+/**
+ * Hours from 00:00 UTC of a slot's date until the server no longer creates its brief: when the
+ * session's next slot is due, or after the catch-up window. Each is rounded up from its latest
+ * case (New York's standard time, Seoul's late session, a Saturday in UTC-12).
+ */
+const SLOT_EXPIRY_HOURS: Record<BriefType, number> = {
+  us_pre: 18,
+  us_mid: 22,
+  us_close: 22 + CATCH_UP_HOURS,
+  kr_open: 8,
+  kr_close: 8 + CATCH_UP_HOURS,
+  weekend: 23 + CATCH_UP_HOURS,
+  first: CATCH_UP_HOURS,
+};
 
 export interface BriefSection {
   slotDate: string;
@@ -21,6 +39,11 @@ interface VerticalRange {
 
 export function isBeingWritten({ status }: Brief): boolean {
   return status === 'queued' || status === 'generating';
+}
+
+/** Whether a slot that has no brief at `timestamp` (epoch milliseconds) will never get one. */
+export function isSlotExpired(type: BriefType, slotDate: string, timestamp: number): boolean {
+  return timestamp >= Date.parse(slotDate) + SLOT_EXPIRY_HOURS[type] * HOUR_MS;
 }
 
 export function getListenMinutes(durationSeconds: number): number {

@@ -200,4 +200,26 @@ describe('a tap on a notification', () => {
 
     expect(await screen.findByText('Data as of Fri, Jan 8, 2027')).toBeOnTheScreen();
   });
+
+  it('says that an expired slot was skipped, and offers the list', async () => {
+    const device = createDevice();
+    device.gateway.tapNotification('us_pre:2027-01-08');
+    const { user } = await renderApp(device);
+    await screen.findByText('This brief was skipped');
+
+    await user.press(screen.getByRole('button', { name: 'See all briefs' }));
+
+    expect(await screen.findByRole('heading', { name: 'Briefs' })).toBeOnTheScreen();
+  });
+
+  it('stops showing progress when the slot expires', async () => {
+    const { gateway } = await renderScheduledApp();
+    act(() => gateway.tapNotification('us_mid:2027-01-08'));
+    await screen.findByText('Writing this brief');
+    jest.setSystemTime(new Date('2027-01-08T17:00:00-05:00'));
+
+    await advanceTime(5_000);
+
+    expect(await screen.findByText('This brief was skipped')).toBeOnTheScreen();
+  });
 });

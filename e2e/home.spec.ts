@@ -1,16 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL, expect, test } from './support';
+import { disconnectServer, expect, test } from './support';
 
 const APPLE = { symbol: 'AAPL', market: 'US', quantity: '10' };
 
 const getAppleRow = (page: Page) => page.getByRole('button', { name: /^AAPL, 10 shares/ });
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function disconnectServer(page: Page): Promise<void> {
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
-}
 
 test('acceptance check 1: a fresh install shows sample holdings and a brief', async ({ page }) => {
   await page.goto('/');

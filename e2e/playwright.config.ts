@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.capture.ts' },
+    { name: 'bench', testMatch: 'bench/*.bench.ts' },
   ],
   webServer: {
     command: 'tsx scripts/serve-end-to-end.ts',

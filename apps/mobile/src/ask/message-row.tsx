@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DatedText } from '~/figures';
-import { LogoMark, Text } from '~/ui';
+import { BrandMark, Text } from '~/ui';
 
 export function QuestionBubble({ text }: { text: string }) {
   const { t } = useTranslation('ask');
@@ -25,7 +25,7 @@ export function QuestionBubble({ text }: { text: string }) {
 export function ReplyRow({ children }: PropsWithChildren) {
   return (
     <View className="mt-3 flex-row items-start gap-2.5">
-      <LogoMark size={28} />
+      <BrandMark size={28} />
       <View className="min-h-7 flex-1 justify-center gap-2.5">{children}</View>
     </View>
   );

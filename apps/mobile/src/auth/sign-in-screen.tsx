@@ -10,7 +10,7 @@ import {
   Header,
   IconTile,
   ListRow,
-  LogoMark,
+  BrandMark,
   Screen,
   ScreenScrollView,
   Text,
@@ -32,7 +32,7 @@ export function SignInScreen() {
       <Header leading="close" />
       <ScreenScrollView hasFooter>
         <View className="gap-6 px-3 pt-10">
-          <LogoMark size={64} />
+          <BrandMark size={64} />
           <Text role="heading" variant="title">
             {t('headline')}
           </Text>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useAppNavigation } from '~/navigation';
 import { usePreferences } from '~/preferences';
-import { IconButton, LogoMark, Text } from '~/ui';
+import { IconButton, BrandMark, Text } from '~/ui';
 
 import { PlayButton } from './play-button';
 import { formatPlaybackTime } from './playback.rules';
@@ -31,7 +31,7 @@ export function MiniPlayer({ hiddenAudioKey }: { hiddenAudioKey?: string }) {
         onPress={() => navigation.navigate('BriefReader', { briefId: track.briefId })}
         className="flex-1 flex-row items-center gap-3 p-2 active:opacity-60"
       >
-        <LogoMark size={38} />
+        <BrandMark size={38} />
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={1}>
             {track.typeLabel}

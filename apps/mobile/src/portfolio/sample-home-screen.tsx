@@ -9,7 +9,7 @@ import { useAppNavigation } from '~/navigation';
 import { MiniPlayer } from '~/player';
 import { useLanguage } from '~/preferences';
 import { CurrencyToggle } from '~/profile';
-import { Banner, Button, Footer, LogoMark, Screen, Text } from '~/ui';
+import { Banner, Button, Footer, BrandMark, Screen, Text } from '~/ui';
 
 import { HoldingList } from './holding-list';
 import { LIVE_QUERY_OPTIONS, useCachedAt } from './live-query';
@@ -27,7 +27,7 @@ export function SampleHomeScreen() {
   return (
     <Screen>
       <View className="flex-row items-center gap-2 px-4 py-2">
-        <LogoMark size={30} />
+        <BrandMark size={30} />
         <Text role="heading" variant="heading" className="flex-1">
           {t('common:appName')}
         </Text>

@@ -16,7 +16,7 @@ export function BrandGradient() {
   );
 }
 
-export function LogoMark({ size }: { size: number }) {
+export function BrandMark({ size }: { size: number }) {
   return (
     <View aria-hidden className="overflow-hidden" style={{ width: size, borderRadius: size / 4 }}>
       <BrandGradient />

@@ -1,7 +1,7 @@
 export { AllocationBar, type AllocationSegment } from './allocation-bar';
 export { AmountHeadline } from './amount-headline';
 export { Banner } from './banner';
-export { BrandGradient, LogoMark } from './brand';
+export { BrandGradient, BrandMark } from './brand';
 export { Button } from './button';
 export { Card, Divider, ListCard, ListCardItem } from './card';
 export { Chip } from './chip';

@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from datetime import UTC, datetime
 from decimal import Decimal
 from functools import cached_property
 from operator import attrgetter
@@ -15,6 +16,20 @@ class PlainDecimalField(serializers.DecimalField):
 
     def to_representation(self, value: Decimal) -> str:
         return f"{value:f}"
+
+
+class UtcDateTimeField(serializers.DateTimeField):
+    """An aware datetime in DRF's ISO 8601 form, without its per-value format and zone lookups."""
+
+    def to_representation(self, value: datetime) -> str:
+        return value.astimezone(UTC).isoformat().replace("+00:00", "Z")
+
+
+class OutputChoiceField(serializers.ChoiceField):
+    """A value of a TextChoices class, which is already its own representation."""
+
+    def to_representation(self, value: str) -> str:
+        return value
 
 
 class OutputSerializer(serializers.Serializer[Any]):

@@ -1,11 +1,15 @@
-from datetime import UTC
 from decimal import Decimal
 from typing import Any
 
 from rest_framework import serializers
 
 from portfolio_brief.core.choices import AssetClass, Currency, Market
-from portfolio_brief.core.serializers import OutputSerializer, PlainDecimalField
+from portfolio_brief.core.serializers import (
+    OutputChoiceField,
+    OutputSerializer,
+    PlainDecimalField,
+    UtcDateTimeField,
+)
 from portfolio_brief.markets.choices import HistoryRange
 
 MAX_QUERY_LENGTH = 100
@@ -29,11 +33,11 @@ class InstrumentSerializer(serializers.Serializer[Any]):
 
 class QuoteSerializer(OutputSerializer):
     symbol = serializers.CharField()
-    market = serializers.ChoiceField(Market.choices)
+    market = OutputChoiceField(Market.choices)
     price = PriceField()
     previous_close = PriceField(allow_null=True)
-    currency = serializers.ChoiceField(Currency.choices)
-    as_of = serializers.DateTimeField(default_timezone=UTC)
+    currency = OutputChoiceField(Currency.choices)
+    as_of = UtcDateTimeField()
     trading_date = serializers.DateField()
     source = serializers.CharField()  # type: ignore[assignment]
 
@@ -42,7 +46,7 @@ class FxRateSerializer(serializers.Serializer[Any]):
     pair = serializers.CharField()
     rate = PriceField()
     previous_close = PriceField(allow_null=True)
-    as_of = serializers.DateTimeField()
+    as_of = UtcDateTimeField()
     trading_date = serializers.DateField()
     source = serializers.CharField()  # type: ignore[assignment]
 

@@ -1,11 +1,10 @@
-from datetime import UTC
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from portfolio_brief.core.choices import AssetClass, Currency, Market
-from portfolio_brief.core.serializers import OutputSerializer
+from portfolio_brief.core.serializers import OutputChoiceField, OutputSerializer, UtcDateTimeField
 from portfolio_brief.markets.models import MAX_SYMBOL_LENGTH
 from portfolio_brief.markets.serializers import FxRateSerializer, QuoteSerializer
 from portfolio_brief.portfolio.decimals import (
@@ -39,23 +38,21 @@ class ValuedPositionSerializer(OutputSerializer):
     """The fields that a holding and an import preview share."""
 
     symbol = serializers.CharField(source="position.instrument.symbol")
-    market = serializers.ChoiceField(Market.choices, source="position.instrument.market")
+    market = OutputChoiceField(Market.choices, source="position.instrument.market")
     name = serializers.CharField(source="position.instrument.name")
     name_ko = serializers.CharField(source="position.instrument.name_ko")
-    asset_class = serializers.ChoiceField(
-        AssetClass.choices, source="position.instrument.asset_class"
-    )
+    asset_class = OutputChoiceField(AssetClass.choices, source="position.instrument.asset_class")
     quantity = SignificantDecimalField(source="position.quantity")
     cost_per_unit = SignificantDecimalField(source="position.cost_per_unit", allow_null=True)
-    cost_currency = serializers.ChoiceField(Currency.choices, source="position.cost_currency")
+    cost_currency = OutputChoiceField(Currency.choices, source="position.cost_currency")
     value = MoneySerializer()
 
 
 class HoldingSerializer(ValuedPositionSerializer):
     id = serializers.UUIDField(source="position.id")
-    source = serializers.ChoiceField(HoldingSource.choices, source="position.source")  # type: ignore[assignment]
+    source = OutputChoiceField(HoldingSource.choices, source="position.source")  # type: ignore[assignment]
     connection_id = serializers.UUIDField(source="position.connection_id", allow_null=True)
-    updated_at = serializers.DateTimeField(source="position.updated_at", default_timezone=UTC)
+    updated_at = UtcDateTimeField(source="position.updated_at")
     split_notice = SplitNoticeSerializer(source="position.split_notice", allow_null=True)
     quote = QuoteSerializer(allow_null=True)
     day_change_pct = RoundedDecimalField(PERCENT_DECIMAL_PLACES, allow_null=True)
@@ -71,12 +68,12 @@ class HoldingSerializer(ValuedPositionSerializer):
 
 
 class HoldingGroupSerializer(OutputSerializer):
-    asset_class = serializers.ChoiceField(AssetClass.choices)
+    asset_class = OutputChoiceField(AssetClass.choices)
     value = MoneySerializer()
 
 
 class MarketChangeSerializer(OutputSerializer):
-    market = serializers.ChoiceField(Market.choices)
+    market = OutputChoiceField(Market.choices)
     trading_dates = serializers.ListField(child=serializers.DateField())
     amount = MoneySerializer()
 
@@ -87,10 +84,10 @@ class DayChangeBreakdownSerializer(OutputSerializer):
 
 
 class MarketSessionSerializer(OutputSerializer):
-    market = serializers.ChoiceField(Market.choices)
+    market = OutputChoiceField(Market.choices)
     date = serializers.DateField()
-    opens_at = serializers.DateTimeField(default_timezone=UTC)
-    closes_at = serializers.DateTimeField(default_timezone=UTC)
+    opens_at = UtcDateTimeField()
+    closes_at = UtcDateTimeField()
 
 
 class PortfolioSerializer(OutputSerializer):

@@ -32,13 +32,11 @@ class OutputChoiceField(serializers.ChoiceField):
         return value
 
 
+# DRF checks every step of every source for a mapping, a callable and a missing value. That
+# dominates a response of many rows, so this class, for objects whose sources are all plain
+# attributes, resolves each with one `attrgetter`. A docstring would describe every subclass in
+# the OpenAPI file.
 class OutputSerializer(serializers.Serializer[Any]):
-    """Serializes objects whose sources are all plain attributes, in about half the time.
-
-    DRF checks every step of every source for a mapping, a callable and a missing value. That
-    dominates a response of many rows, so this class resolves each source with one `attrgetter`.
-    """
-
     @cached_property
     def _field_readers(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
         return [
